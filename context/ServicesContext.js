@@ -1,0 +1,8 @@
+// The device adapters that the entry point passed to the app.
+import { createContext, use } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export function useServices() {
+  return use(ServicesContext);
+}

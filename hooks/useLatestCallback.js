@@ -1,0 +1,10 @@
+// Returns a function with a stable identity that calls the callback of the latest render.
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+export function useLatestCallback(callback) {
+  const callbackRef = useRef(callback);
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+  return useCallback((...args) => callbackRef.current(...args), []);
+}
