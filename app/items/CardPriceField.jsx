@@ -1,0 +1,99 @@
+// The price input of a card. It shows the formatted price until it is edited.
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { AppTextInput } from '@/components/fields/AppTextInput';
+import { FieldError } from '@/components/fields/FieldFrame';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
+import { textStyles } from '@/constants/typography';
+import { useItemsState } from '@/context/ItemsStoreContext';
+import { useFormatter } from '@/context/LocaleContext';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { getCurrencyPrefix } from '@/domain/currencies';
+import { formatItemPriceInput } from '@/domain/items';
+import { useFittedFontSize } from '@/hooks/useFittedFontSize';
+
+const MIN_FONT_SIZE = 7;
+
+export function CardPriceField({ item, priceEntry, isEditable }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { decimalSeparator, formatPercent, formatUnitPrice } = useFormatter();
+  const draft = useItemsState((state) => state.priceDrafts[item.id]);
+  const isEditing = useItemsState((state) => state.editingItemId === item.id);
+  const inputRef = useRef(null);
+
+  useEffect(() => {
+    if (!isEditing) return undefined;
+    inputRef.current.focus();
+    // A recycled card unmounts its input without a blur event.
+    return () => {
+      priceEntry.finishEditing(item.id);
+    };
+  }, [isEditing, item.id, priceEntry]);
+
+  // Grouped text must not be edited: deleting a digit of "1,980" would leave the fraction "1,98".
+  const storedText =
+    isEditing || item.price === null
+      ? formatItemPriceInput(item, decimalSeparator)
+      : formatUnitPrice(item.price, item.currency);
+  const text = draft?.text ?? storedText;
+  const { fontSize, onLayout } = useFittedFontSize(text, textStyles.value.fontSize, MIN_FONT_SIZE);
+
+  return (
+    <View style={[styles.container, !isEditable && styles.readOnly]}>
+      <View style={[styles.box, isEditing && styles.focused, draft?.errorCode && styles.invalid]}>
+        <AppText variant="captionStrong" color="textSecondary" isCompact aria-hidden>
+          {getCurrencyPrefix(item.currency)}
+        </AppText>
+        <View style={styles.inputArea} onLayout={onLayout}>
+          <AppTextInput
+            ref={inputRef}
+            aria-label={t('items.priceOf', { name: item.name, currency: item.currency })}
+            variant={text === '' ? 'body' : 'value'}
+            inputMode="decimal"
+            submitBehavior="submit"
+            selectTextOnFocus
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            readOnly={!isEditable}
+            placeholder={t('items.addPrice')}
+            value={text}
+            onChangeText={(newText) => priceEntry.changeDraft(item, newText)}
+            onFocus={() => priceEntry.startEditing(item.id)}
+            onBlur={() => priceEntry.finishEditing(item.id)}
+            onSubmitEditing={priceEntry.focusNextUnpriced}
+            style={[styles.input, text !== '' && { fontSize }]}
+          />
+        </View>
+      </View>
+      <FieldError errorCode={draft?.errorCode} inputText={text} />
+      {item.includedTaxPct !== null && item.price !== null && (
+        <AppText variant="small" color="textSecondary" style={styles.taxNote}>
+          {t('items.includedTax', { percent: formatPercent(item.includedTaxPct) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { paddingHorizontal: 10, paddingBottom: 10 },
+  readOnly: { pointerEvents: 'none' },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.field,
+    borderWidth: 2,
+    borderColor: colors.inputBackground,
+    backgroundColor: colors.inputBackground,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  inputArea: { flex: 1, marginVertical: -2 },
+  input: { minHeight: MIN_TOUCH_SIZE },
+  taxNote: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+}));
