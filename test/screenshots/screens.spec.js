@@ -1,0 +1,62 @@
+// Captures every scene in every variant into build/screenshots/<variant>/.
+import { expect, test } from '@playwright/test';
+
+import { BIG_CALC_SCENES } from './bigCalcScenes';
+import { CALCULATOR_SCENES } from './calculatorScenes';
+import { ITEM_SCENES } from './itemScenes';
+import { QUOTE_SCENES } from './quoteScenes';
+import { SETTINGS_SCENES } from './settingsScenes';
+import { createPreviewDriver } from '../support/previewDriver';
+
+const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+const TABLET = { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } };
+
+const VARIANTS = {
+  'phone-light-en': { ...PHONE },
+  'phone-dark-zh': { ...PHONE, colorScheme: 'dark', language: 'zh-Hant' },
+  'small-dark-en-long': { ...SMALL_PHONE, colorScheme: 'dark', sample: 'long' },
+  'small-light-zh': { ...SMALL_PHONE, language: 'zh-Hant' },
+  'phone-light-en-large-text': { ...PHONE, fontScale: 2 },
+  'tablet-light-en': { ...TABLET },
+};
+const SCENES = {
+  ...CALCULATOR_SCENES,
+  ...ITEM_SCENES,
+  ...QUOTE_SCENES,
+  ...BIG_CALC_SCENES,
+  ...SETTINGS_SCENES,
+};
+
+// Long enough for a sheet to finish sliding and for images to load.
+const SETTLE_TIME_MS = 450;
+
+for (const [variantName, variant] of Object.entries(VARIANTS)) {
+  const { viewport, insets, colorScheme, language = 'en', sample = '1', fontScale = 1 } = variant;
+
+  test.describe(variantName, () => {
+    test.use({ viewport, colorScheme, locale: language === 'en' ? 'en-TW' : 'zh-TW' });
+
+    for (const [sceneName, runScene] of Object.entries(SCENES)) {
+      test(sceneName, async ({ page }) => {
+        const driver = createPreviewDriver(page, language);
+        const browserSession = await page.context().newCDPSession(page);
+        await browserSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+        await runScene({
+          ...driver,
+          openEmpty: (query = '') => driver.openApp(`fontScale=${fontScale}&${query}`),
+          openSample: (query = '') =>
+            driver.openApp(`fontScale=${fontScale}&sample=${sample}&${query}`),
+          scrollTo: (locator) =>
+            locator.evaluate((element) => element.scrollIntoView({ block: 'center' })),
+          async capture(name) {
+            await page.waitForTimeout(SETTLE_TIME_MS);
+            await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
+          },
+        });
+        expect(driver.pageErrors.filter((message) => !message.includes('Injected'))).toEqual([]);
+      });
+    }
+  });
+}
