@@ -9,13 +9,19 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** The touch target is taller than the visible pill. */
-export function Chip({ label, icon, isSelected, ...props }) {
+export function Chip({ label, icon, isSelected, isCompact, ...props }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable aria-label={label} aria-selected={isSelected} style={styles.target} {...props}>
       <View style={[styles.pill, isSelected && styles.selected]}>
-        <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          isCompact={isCompact}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {icon && <Icon name={icon} size={14} color={color} />}

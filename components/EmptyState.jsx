@@ -4,7 +4,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -12,10 +12,10 @@ import { Illustration } from './Illustration';
 
 /** children are the buttons that get the user out of the state. */
 export function EmptyState({ illustration, title, message, children }) {
-  const isShortWindow = useIsShortWindow();
+  const isSmallWindow = useIsSmallWindow();
   return (
     <View style={styles.state}>
-      <Illustration name={illustration} size={isShortWindow ? 96 : 152} />
+      <Illustration name={illustration} size={isSmallWindow ? 96 : 152} />
       <AppText variant="heading" role="heading" style={styles.text}>
         {title}
       </AppText>

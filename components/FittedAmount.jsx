@@ -18,7 +18,10 @@ export function FittedAmount({
   style,
 }) {
   const prefix = getCurrencyPrefix(currency);
-  const { fontSize, onLayout } = useFittedFontSize(prefix + amountText, maxFontSize, MIN_FONT_SIZE);
+  const { fontSize, onLayout } = useFittedFontSize(prefix + amountText, {
+    maxFontSize,
+    minFontSize: MIN_FONT_SIZE,
+  });
   const prefixFontSize = Math.max(fontSize * PREFIX_SIZE_RATIO, MIN_FONT_SIZE);
   return (
     <View onLayout={onLayout} style={[styles.container, style]}>

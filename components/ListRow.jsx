@@ -5,7 +5,10 @@ import { spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LabelledValue } from './LabelledValue';
 import { Touchable } from './Touchable';
+
+const MIN_LABEL_WIDTH = 110;
 
 export function ListRow({
   icon,
@@ -17,6 +20,18 @@ export function ListRow({
   isDestructive,
   ...props
 }) {
+  const labelView = (
+    <>
+      <AppText variant="label" numberOfLines={3} color={isDestructive ? 'error' : 'text'}>
+        {label}
+      </AppText>
+      {Boolean(description) && (
+        <AppText variant="caption" color="textSecondary">
+          {description}
+        </AppText>
+      )}
+    </>
+  );
   return (
     <Touchable
       aria-label={[label, description, value].filter(Boolean).join(', ')}
@@ -25,20 +40,12 @@ export function ListRow({
     >
       {leading}
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} />}
-      <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={3} color={isDestructive ? 'error' : 'text'}>
-          {label}
-        </AppText>
-        {Boolean(description) && (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
-      {Boolean(value) && (
-        <AppText color="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
+      {value ? (
+        <LabelledValue label={labelView} minLabelWidth={MIN_LABEL_WIDTH} style={styles.texts}>
+          <AppText color="textSecondary">{value}</AppText>
+        </LabelledValue>
+      ) : (
+        <View style={styles.texts}>{labelView}</View>
       )}
       {trailing}
     </Touchable>
@@ -53,6 +60,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 6,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  texts: { flex: 1 },
 });

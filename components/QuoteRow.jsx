@@ -1,7 +1,7 @@
 // A quote in a list: client, total, number, validity and status.
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useFormatter } from '@/context/LocaleContext';
@@ -9,11 +9,13 @@ import { countCalendarDays } from '@/domain/calendarDays';
 import { getDisplayStatus } from '@/domain/quotes';
 
 import { AppText } from './AppText';
+import { LabelledValue } from './LabelledValue';
 import { Row } from './Row';
 import { StatusBadge } from './StatusBadge';
 import { Touchable } from './Touchable';
 
 const MAX_COUNTDOWN_DAY_COUNT = 3;
+const MIN_TITLE_WIDTH = 110;
 
 function describeValidity(quote, status, today, { t, formatter }) {
   const day = formatter.formatShortDay(quote.validUntil, today);
@@ -41,14 +43,18 @@ export const QuoteRow = memo(function QuoteRow({ quote, today, onPress, style })
       onPress={() => onPress(quote.id)}
       style={[styles.row, style]}
     >
-      <View style={styles.titleLine}>
-        <AppText variant="value" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
-        <AppText variant="value" isNumeric style={styles.total}>
+      <LabelledValue
+        minLabelWidth={MIN_TITLE_WIDTH}
+        label={
+          <AppText variant="value" numberOfLines={1}>
+            {title}
+          </AppText>
+        }
+      >
+        <AppText variant="value" isNumeric>
           {totalText}
         </AppText>
-      </View>
+      </LabelledValue>
       <Row>
         <AppText variant="caption" color="textSecondary" numberOfLines={3} style={styles.details}>
           {`${quote.number} · ${validityText}`}
@@ -61,8 +67,5 @@ export const QuoteRow = memo(function QuoteRow({ quote, today, onPress, style })
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: 14 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  title: { flexGrow: 1000, flexBasis: 110 },
-  total: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   details: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -18,11 +19,12 @@ export function HeaderButton(props) {
 export function Screen({ title, leading, actions, footer, isWide, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const height = useIsSmallWindow() ? 48 : 60;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={sideInsets}>
-        <View style={[styles.header, leading && styles.headerWithLeading]}>
+        <View style={[styles.header, { height }, leading && styles.headerWithLeading]}>
           {leading}
           <AppText
             variant={leading ? 'heading' : 'title'}
@@ -83,7 +85,6 @@ export function DetailScreen({ onBack, ...props }) {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   header: {
-    height: 60,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 20,

@@ -4,7 +4,8 @@ import { MAX_FRACTION_DIGIT_COUNT, MAX_INTEGER_DIGIT_COUNT } from '@/constants/l
 import { getCurrencyDigits, isKnownCurrency } from './currencies';
 
 const FULL_WIDTH_OFFSET = 0xfee0;
-const NUMBER_WITH_AFFIXES_PATTERN = /^([^\d.,]*|[A-Za-z]+\. ?)([\d., ']*[\d.,])([^\d]*)$/;
+// The full stop of "Rs.500" belongs to the abbreviation.
+const NUMBER_WITH_AFFIXES_PATTERN = /^((?:rs|rp|kr)\. ?|[^\d.,]*)([\d., ']*[\d.,])([^\d]*)$/i;
 const CURRENCY_SYMBOL_PATTERN =
   /^([A-Z]{0,3}[$¥]|[¢£₠-₿￠￡￦฿円元圓원]|RM|RP|RS|KR|ZŁ|KČ|FT|NT)\.?$/;
 const ZERO_DIGIT_SYMBOLS = ['¥', 'JP¥', '₩', '￦', '₫', '円', '원'];

@@ -13,10 +13,13 @@ function estimateWidthEm(text) {
   return (text.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
 }
 
-/** Pass onLayout to the view that holds the text, and give the text `isCompact`. */
-export function useFittedFontSize(text, maxFontSize, minFontSize) {
+/** Pass onLayout to the view that holds the text. maxFontScale is the text's maxFontSizeMultiplier. */
+export function useFittedFontSize(
+  text,
+  { maxFontSize, minFontSize, maxFontScale = MAX_COMPACT_FONT_SCALE },
+) {
   const [width, setWidth] = useState(Infinity);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   const fittingSize = Math.floor(width / (estimateWidthEm(text) * fontScale));
 
   // A hidden tab reports a width of 0.

@@ -16,6 +16,7 @@ import {
 } from '@/domain/keypad/clipboardNumbers';
 import { useActionRunner } from '@/hooks/useActionRunner';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useKeypad } from '@/hooks/useKeypad';
 import { useToast } from '@/hooks/useToast';
 import { sendPriceToCalculator } from '@/operations/settings';
@@ -79,6 +80,7 @@ export function BigCalcScreen() {
   const { t } = useTranslation();
   const { keypadLayout } = useSettings();
   const { showOverlay } = useOverlays();
+  const isSmallWindow = useIsSmallWindow();
   const keypad = useKeypad();
   const openValueMenu = useValueMenu(keypad);
 
@@ -94,7 +96,7 @@ export function BigCalcScreen() {
         <HeaderButton label={t('history.title')} icon="time-outline" onPress={openHistory} />
       }
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isSmallWindow && styles.smallContent]}>
         <Display keypad={keypad} onOpenMenu={openValueMenu} />
         {keypadLayout === 'scientific' && <ScientificKeys onPressKey={keypad.pressKey} />}
         <BasicKeys onPressKey={keypad.pressKey} />
@@ -104,5 +106,11 @@ export function BigCalcScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: 6 },
+  content: {
+    flex: 1,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  smallContent: { paddingTop: 10, paddingBottom: 2 },
 });

@@ -14,7 +14,7 @@ import { useSettings, useStorage } from '@/context/StorageContext';
 import { getEntryTexts, isSingleValue } from '@/domain/keypad/entries';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFittedFontSize } from '@/hooks/useFittedFontSize';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useToast } from '@/hooks/useToast';
 import { changeSettings } from '@/operations/settings';
 
@@ -24,7 +24,11 @@ const MIN_FONT_SIZE_RATIO = 0.5;
 function DisplayLine({ text, label, maxFontSize, variant, color }) {
   const scrollViewRef = useRef(null);
   const minFontSize = maxFontSize * MIN_FONT_SIZE_RATIO;
-  const { fontSize, onLayout } = useFittedFontSize(text, maxFontSize, minFontSize);
+  const { fontSize, onLayout } = useFittedFontSize(text, {
+    maxFontSize,
+    minFontSize,
+    maxFontScale: 1,
+  });
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -63,11 +67,13 @@ function ModeChips({ onOpenMenu }) {
       <Chip
         label={t('bigCalc.scientific')}
         isSelected={isScientific}
+        isCompact
         onPress={() => saveMode({ keypadLayout: isScientific ? 'basic' : 'scientific' })}
       />
       {isScientific && (
         <Chip
           label={t(`bigCalc.angleUnits.${angleUnit}`)}
+          isCompact
           onPress={() => saveMode({ angleUnit: angleUnit === 'degrees' ? 'radians' : 'degrees' })}
         />
       )}
@@ -85,16 +91,16 @@ function ModeChips({ onOpenMenu }) {
 export function Display({ keypad, onOpenMenu }) {
   const { t } = useTranslation();
   const { formatExpression } = useFormatter();
-  const isShortWindow = useIsShortWindow();
+  const isSmallWindow = useIsSmallWindow();
   const { entries, value, calculation, errorCode } = keypad;
   const mainText = formatExpression(getEntryTexts(entries).join('')) || '0';
   const errorText = errorCode && t(errorCode === 'tooLong' ? 'bigCalc.tooLong' : 'bigCalc.error');
   useAnnouncement(errorText || (calculation && `${t('bigCalc.result')} ${mainText}`));
 
-  const secondaryLineProps = { variant: 'body', maxFontSize: isShortWindow ? 17 : 26 };
+  const secondaryLineProps = { variant: 'body', maxFontSize: isSmallWindow ? 17 : 24 };
   const liveText = value && !isSingleValue(entries) ? formatExpression(value) : '';
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isSmallWindow && styles.smallCard]}>
       <ModeChips onOpenMenu={onOpenMenu} />
       <View>
         {calculation && (
@@ -109,7 +115,7 @@ export function Display({ keypad, onOpenMenu }) {
           text={mainText}
           label={t(calculation ? 'bigCalc.result' : 'bigCalc.expression')}
           variant="key"
-          maxFontSize={isShortWindow ? 32 : 46}
+          maxFontSize={isSmallWindow ? 32 : 46}
         />
         {!calculation && (
           <DisplayLine
@@ -135,6 +141,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
+  smallCard: { marginBottom: 2, paddingTop: 0, paddingBottom: spacing.xs },
   chips: { marginRight: -spacing.md },
   menuButton: { marginLeft: 'auto' },
   line: { flexGrow: 0 },

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, radii } from '@/constants/layout';
 import { useFormatter } from '@/context/LocaleContext';
 import { createThemedStyles, useColors } from '@/context/ThemeContext';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
 const BASIC_ROWS = [
   ['clear', 'parenthesis', 'percent', 'divide'],
@@ -54,11 +54,11 @@ function Key({ name, symbol, background, color, fontSize, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const isShortWindow = useIsShortWindow();
+  const isSmallWindow = useIsSmallWindow();
   return (
     <Touchable
       aria-label={/^\d$/.test(name) ? name : t(`bigCalc.keys.${name}`)}
-      style={[styles.target, { padding: isShortWindow ? 2 : 4 }]}
+      style={[styles.target, { padding: isSmallWindow ? 2 : 4 }]}
       {...props}
     >
       <View style={[styles.key, { backgroundColor: colors[background] }]}>
@@ -69,7 +69,7 @@ function Key({ name, symbol, background, color, fontSize, ...props }) {
             variant="key"
             color={color}
             maxFontSizeMultiplier={1}
-            style={{ fontSize: fontSize ?? (isShortWindow ? 24 : 30) }}
+            style={{ fontSize: fontSize ?? (isSmallWindow ? 24 : 30) }}
           >
             {symbol}
           </AppText>

@@ -13,7 +13,7 @@ import { useFormatter } from '@/context/LocaleContext';
 import { getPriceComponents } from '@/domain/pricing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCopyText } from '@/hooks/useCopyText';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
 function CompositionBar({ steps }) {
   const components = Object.entries(getPriceComponents(steps)).filter(([, amount]) => amount.gt(0));
@@ -81,9 +81,9 @@ export function ResultCard({ preset, result, promptKey }) {
   const { formatAmount, formatMoney } = useFormatter();
   const copyText = useCopyText();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isShortWindow = useIsShortWindow();
+  const isSmallWindow = useIsSmallWindow();
   // On a short phone, the whole card and the keyboard would leave no room for the field.
-  const isCompact = isKeyboardVisible && isShortWindow;
+  const isCompact = isKeyboardVisible && isSmallWindow;
 
   const title = t(`calculator.${preset.mode}.result`);
   const resultText = result

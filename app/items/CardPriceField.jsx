@@ -15,7 +15,7 @@ import { getCurrencyPrefix } from '@/domain/currencies';
 import { formatItemPriceInput } from '@/domain/items';
 import { useFittedFontSize } from '@/hooks/useFittedFontSize';
 
-const MIN_FONT_SIZE = 7;
+const FONT_SIZE_RANGE = { maxFontSize: textStyles.value.fontSize, minFontSize: 7 };
 
 export function CardPriceField({ item, priceEntry, isEditable }) {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function CardPriceField({ item, priceEntry, isEditable }) {
       ? formatItemPriceInput(item, decimalSeparator)
       : formatUnitPrice(item.price, item.currency);
   const text = draft?.text ?? storedText;
-  const { fontSize, onLayout } = useFittedFontSize(text, textStyles.value.fontSize, MIN_FONT_SIZE);
+  const { fontSize, onLayout } = useFittedFontSize(text, FONT_SIZE_RANGE);
 
   return (
     <View style={[styles.container, !isEditable && styles.readOnly]}>

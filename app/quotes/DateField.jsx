@@ -11,6 +11,7 @@ import { useOverlays } from '@/context/OverlayContext';
 import { useServices } from '@/context/ServicesContext';
 import { useColors } from '@/context/ThemeContext';
 import { parseCalendarDay, toCalendarDay } from '@/domain/calendarDays';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
 // The system draws this dialog.
 function DatePickerDialog({ Picker, date, minimumDate, onClose }) {
@@ -43,6 +44,7 @@ function DatePickerSheet({ Picker, label, date: initialDate, minimumDate, onClos
 
 export function DateField({ label, day, minimumDay, errorCode, onChange }) {
   const { datePicker } = useServices();
+  const isSmallWindow = useIsSmallWindow();
   const { formatDay } = useFormatter();
   const { showOverlay } = useOverlays();
 
@@ -58,6 +60,7 @@ export function DateField({ label, day, minimumDay, errorCode, onChange }) {
 
   return (
     <SelectField
+      variant={isSmallWindow ? 'captionStrong' : 'value'}
       label={label}
       valueText={formatDay(day)}
       errorCode={errorCode}

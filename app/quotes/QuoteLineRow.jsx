@@ -6,6 +6,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { LabelledValue } from '@/components/LabelledValue';
 import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/layout';
@@ -13,6 +14,7 @@ import { useFormatter } from '@/context/LocaleContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { buildStatementLine } from '@/domain/quoteStatement';
 
+const MIN_DESCRIPTION_WIDTH = 100;
 const MOVE_OFFSETS = { moveUp: -1, moveDown: 1 };
 
 export const QuoteLineRow = memo(function QuoteLineRow({ line, index, currency, onEdit, onMove }) {
@@ -24,6 +26,16 @@ export const QuoteLineRow = memo(function QuoteLineRow({ line, index, currency, 
   const isPriced = unitPrice !== null;
   const detailText = `${formatNumber(quantity)} × ${isPriced ? formatUnitPrice(unitPrice, currency) : '—'}`;
   const totalText = isPriced ? formatAmount(lineTotal, currency) : t('document.noPrice');
+  const label = (
+    <>
+      <AppText variant="label" numberOfLines={2}>
+        {description}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" isNumeric>
+        {detailText}
+      </AppText>
+    </>
+  );
 
   return (
     <View style={styles.row}>
@@ -40,24 +52,11 @@ export const QuoteLineRow = memo(function QuoteLineRow({ line, index, currency, 
         style={styles.summary}
       >
         <Thumbnail path={line.thumbPath} />
-        <View style={styles.texts}>
-          <View style={styles.description}>
-            <AppText variant="label" numberOfLines={2}>
-              {description}
-            </AppText>
-            <AppText variant="caption" color="textSecondary" isNumeric>
-              {detailText}
-            </AppText>
-          </View>
-          <AppText
-            variant="strong"
-            color={isPriced ? 'text' : 'error'}
-            isNumeric
-            style={styles.total}
-          >
+        <LabelledValue label={label} minLabelWidth={MIN_DESCRIPTION_WIDTH} style={styles.texts}>
+          <AppText variant="strong" color={isPriced ? 'text' : 'error'} isNumeric>
             {totalText}
           </AppText>
-        </View>
+        </LabelledValue>
       </Touchable>
       <IconButton
         label={t('lines.drag', { description })}
@@ -80,13 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  description: { flexGrow: 1000, flexBasis: 100 },
-  total: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  texts: { flex: 1 },
 }));

@@ -9,7 +9,13 @@ import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
 
-export function SelectField({ label, valueText, showsChevron = true, ...props }) {
+export function SelectField({
+  label,
+  valueText,
+  variant = 'value',
+  showsChevron = true,
+  ...props
+}) {
   return (
     <FieldFrame
       Container={Touchable}
@@ -18,7 +24,7 @@ export function SelectField({ label, valueText, showsChevron = true, ...props })
       {...props}
     >
       <Row style={styles.row}>
-        <AppText variant="value" style={styles.value}>
+        <AppText variant={variant} style={styles.value}>
           {valueText}
         </AppText>
         {showsChevron && <Icon name="chevron-down" size={14} color="textSecondary" />}
@@ -28,6 +34,6 @@ export function SelectField({ label, valueText, showsChevron = true, ...props })
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs },
+  row: { minHeight: 22, gap: spacing.xs },
   value: { flexShrink: 1 },
 });

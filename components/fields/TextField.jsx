@@ -3,6 +3,8 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { MAX_FONT_SCALE, textStyles } from '@/constants/typography';
+import { useFittedFontSize } from '@/hooks/useFittedFontSize';
 
 import { AppText } from '../AppText';
 import { AppTextInput } from './AppTextInput';
@@ -11,15 +13,19 @@ import { FieldFrame } from './FieldFrame';
 // Typing "0.21" passes through "" and "0", so these errors wait until the field loses focus.
 const DEFERRED_ERROR_CODES = ['required', 'notPositive'];
 
-const LONG_NUMBER_LENGTH = 10;
+const FONT_SIZE_RANGE = {
+  maxFontSize: textStyles.value.fontSize,
+  minFontSize: 9,
+  maxFontScale: MAX_FONT_SCALE,
+};
 
 // iOS adds a Done bar to its decimal pad only when returnKeyType is set.
 const NUMERIC_INPUT_PROPS = { inputMode: 'decimal', returnKeyType: 'done', autoCorrect: false };
 
-function UnitSuffix({ text, unit, variant }) {
+function UnitSuffix({ text, unit, fontSize }) {
   return (
     <View style={styles.unitRow} aria-hidden>
-      <AppText variant={variant} numberOfLines={1} style={styles.spacer}>
+      <AppText variant="value" numberOfLines={1} style={[styles.spacer, { fontSize }]}>
         {text}
       </AppText>
       <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.unit}>
@@ -45,8 +51,7 @@ export function TextField({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const isErrorDeferred = isFocused && DEFERRED_ERROR_CODES.includes(errorCode);
-  const singleLineVariant =
-    isNumeric && value.length > LONG_NUMBER_LENGTH ? 'captionStrong' : 'value';
+  const { fontSize, onLayout } = useFittedFontSize(isNumeric ? value : '', FONT_SIZE_RANGE);
 
   return (
     <FieldFrame
@@ -58,12 +63,12 @@ export function TextField({
       tabIndex={-1}
       onPress={() => inputRef.current.focus()}
     >
-      <View style={styles.inputArea}>
-        {unit && <UnitSuffix text={value || placeholder} unit={unit} variant={singleLineVariant} />}
+      <View style={styles.inputArea} onLayout={onLayout}>
+        {unit && <UnitSuffix text={value || placeholder} unit={unit} fontSize={fontSize} />}
         <AppTextInput
           ref={inputRef}
           aria-label={accessibilityLabel}
-          variant={multiline ? 'body' : singleLineVariant}
+          variant={multiline ? 'body' : 'value'}
           value={value}
           placeholder={placeholder}
           multiline={multiline}
@@ -75,7 +80,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[unit && StyleSheet.absoluteFill, multiline && styles.multiline]}
+          style={[unit && StyleSheet.absoluteFill, multiline ? styles.multiline : { fontSize }]}
           {...(isNumeric && NUMERIC_INPUT_PROPS)}
           {...inputProps}
         />

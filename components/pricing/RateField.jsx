@@ -7,6 +7,7 @@ import { useFormatter } from '@/context/LocaleContext';
 import { isRateOutdated, MANUAL_RATE_SOURCE, SAMPLE_RATE_SOURCE } from '@/domain/rates';
 import { useClockValue } from '@/hooks/useClock';
 import { useDayLabel } from '@/hooks/useDayLabel';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -42,6 +43,7 @@ function RateCaption({ storedRate }) {
 /** rateInput comes from useRateInputs. Equal currencies need no rate, so nothing is rendered. */
 export function RateField({ rateInput }) {
   const { t } = useTranslation();
+  const isSmallWindow = useIsSmallWindow();
   const { fromCurrency, toCurrency, storedRate, text } = rateInput;
   if (fromCurrency === toCurrency) return null;
 
@@ -61,7 +63,7 @@ export function RateField({ rateInput }) {
         />
         <Button
           label={t('rate.update')}
-          icon="refresh"
+          icon={isSmallWindow ? null : 'refresh'}
           variant="secondary"
           isBusy={rateInput.isUpdating}
           onPress={rateInput.fetchRate}

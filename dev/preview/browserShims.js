@@ -45,6 +45,13 @@ export function applyBrowserShims(fontScale) {
     if (!event.target.matches('input, textarea')) event.preventDefault();
   });
 
+  // A browser scrolls a clipped view to reveal a focused element, which would displace a sheet.
+  const resetClippedScroll = ({ target }) => {
+    if (target.tagName === 'DIV' && getComputedStyle(target).overflowY === 'hidden')
+      target.scrollTop = 0;
+  };
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
+
   // Fields draw their own focus ring.
   const style = document.createElement('style');
   style.textContent = 'input, textarea { outline: none; } * { scrollbar-width: none; }';
