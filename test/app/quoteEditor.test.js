@@ -1,0 +1,327 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { saveQuote } from '@/operations/quotes';
+
+import {
+  addQuoteLine,
+  changeAppState,
+  createFailingServices,
+  fillFields,
+  getField,
+  openTab,
+  pickCurrency,
+  pressAndroidBack,
+  renderApp,
+  restartApp,
+  runAndSettle,
+  tap,
+  tapEach,
+  typeText,
+} from '../support/appDriver';
+import { buildQuote, readStoredData, storeItems } from '../support/builders';
+import { createFakeServices, writePickedPhoto } from '../support/fakeServices';
+
+const TWO_LINES = [
+  { description: 'First', unitPrice: '100' },
+  { description: 'Second', unitPrice: '50' },
+];
+
+async function openQuote(fields, { items = [], services } = {}) {
+  const app = await renderApp({
+    services,
+    async arrangeData(storage) {
+      await storeItems(storage, items);
+      await saveQuote(storage, buildQuote({ client: 'Maple Books', lines: TWO_LINES, ...fields }));
+    },
+  });
+  await openTab('Quotes');
+  await tap(/Q2027-0001/);
+  return { ...app, readQuotes: async () => (await readStoredData(app.storage)).quotes };
+}
+
+async function saveAndReadLines(readQuotes) {
+  await tap('Save');
+  return (await readQuotes())[0].lines;
+}
+
+function pickDate(date) {
+  return runAndSettle(() => screen.UNSAFE_getByType('DatePicker').props.onChange(date));
+}
+
+test('a quote of typed lines survives a restart', async () => {
+  const { services } = await renderApp();
+  await openTab('Quotes');
+  await tap('New quote');
+  await addQuoteLine('Tea', '33.33', '1.5');
+  await tap('Save');
+
+  await restartApp(services);
+
+  await openTab('Quotes');
+  expect(await screen.findByLabelText(/Q2027-0001, NT\$50.00/)).toBeOnTheScreen();
+});
+
+describe('lines', () => {
+  test('editing a quantity updates the total and keeps the exact cost', async () => {
+    const { readQuotes } = await openQuote({
+      lines: [{ unitPrice: '100', unitCost: '33.333333333333' }],
+    });
+    await tap(/^Tea,/);
+    await fillFields({ Quantity: '3' });
+
+    await tap('Done');
+
+    expect(screen.getByText('NT$300.00')).toBeOnTheScreen();
+    expect(await saveAndReadLines(readQuotes)).toMatchObject([{ unitCost: '33.333333333333' }]);
+  });
+
+  test('Remove deletes the line', async () => {
+    const { readQuotes } = await openQuote();
+
+    await tapEach([/^First,/, 'Remove']);
+
+    expect(await saveAndReadLines(readQuotes)).toMatchObject([{ description: 'Second' }]);
+  });
+
+  test('Move down in the sheet reorders the lines', async () => {
+    const { readQuotes } = await openQuote();
+
+    await tapEach([/^First,/, 'Move down', 'Done']);
+
+    expect(await saveAndReadLines(readQuotes)).toMatchObject([
+      { description: 'Second' },
+      { description: 'First' },
+    ]);
+  });
+
+  test('the screen reader action Move up reorders the lines', async () => {
+    const { readQuotes } = await openQuote();
+    const row = screen.getByRole('button', { name: /^Second,/ });
+
+    await runAndSettle(() =>
+      fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } }),
+    );
+
+    expect(await saveAndReadLines(readQuotes)).toMatchObject([
+      { description: 'Second' },
+      { description: 'First' },
+    ]);
+  });
+
+  test('From items copies name, quantity and price', async () => {
+    const { readQuotes } = await openQuote(
+      { lines: [] },
+      { items: [{ name: 'Cup', price: '7', quantity: 2 }] },
+    );
+
+    await tap('From items');
+    await tap(/^Cup/, 'checkbox');
+    await tap('Add');
+
+    expect(await saveAndReadLines(readQuotes)).toMatchObject([
+      { description: 'Cup', quantity: '2', unitPrice: '7' },
+    ]);
+  });
+
+  test('From photos adds unpriced lines with thumbnails', async () => {
+    const { services, device, readQuotes } = await openQuote({ lines: [] });
+    device.pickedPhotoUris = [writePickedPhoto(services, 'shelf')];
+
+    await tap('From photos');
+
+    await screen.findByText('No price');
+    expect(await saveAndReadLines(readQuotes)).toMatchObject([
+      { thumbPath: expect.stringContaining('shelf') },
+    ]);
+  });
+
+  test('a tax rate entered later takes the included tax out of a line', async () => {
+    await openQuote({ lines: [{ unitPrice: '403.77', includedTaxPct: '5' }] });
+
+    await fillFields({ Tax: '5' });
+
+    expect(screen.getByLabelText('Subtotal 384.54')).toBeOnTheScreen();
+  });
+});
+
+describe('fields', () => {
+  test('an amount discount is capped at the subtotal', async () => {
+    await openQuote();
+    await tap('Amount off', 'radio');
+
+    await fillFields({ Discount: '500' });
+
+    expect(screen.getByLabelText('Discount −150.00')).toBeOnTheScreen();
+  });
+
+  test('an issue date after the validity date is an error', async () => {
+    await openQuote();
+    await tap(/^Issued,/);
+
+    await pickDate(new Date(2027, 1, 1));
+    await tap('Done');
+
+    expect(screen.getByText('This can’t be before the issue date.')).toBeOnTheScreen();
+  });
+
+  test('the system date dialog sets the local day', async () => {
+    const services = createFakeServices({ datePicker: { isDialog: true, Picker: 'DatePicker' } });
+    await openQuote({}, { services });
+    await tap(/^Valid until,/);
+
+    await pickDate(new Date(2027, 1, 1, 0, 30));
+
+    expect(screen.getByRole('button', { name: 'Valid until, 1 Feb 2027' })).toBeOnTheScreen();
+  });
+
+  test('the number of a new quote follows the year of its issue date', async () => {
+    await openQuote();
+    await tapEach(['Back', 'New quote', /^Issued,/]);
+
+    await pickDate(new Date(2026, 11, 31));
+    await tap('Done');
+
+    expect(getField('Number')).toHaveDisplayValue('Q2026-0001');
+  });
+
+  test.each([
+    ['Convert at this rate', '¥750'],
+    ['Keep the figures', '¥150'],
+  ])('a new currency with "%s" totals %s', async (choiceName, expectedTotal) => {
+    await openQuote();
+    await pickCurrency(/^Currency,/, 'JPY');
+    await fillFields({ 'Rate from TWD to JPY': '5' });
+
+    await tap(choiceName);
+
+    expect(screen.getByText(expectedTotal)).toBeOnTheScreen();
+  });
+
+  test('a client suggestion fills in the address and terms', async () => {
+    await openQuote({ clientAddress: 'Main Street\nTaipei', paymentTerms: 'Cash' });
+    await tapEach(['Back', 'New quote']);
+    await typeText('Client', 'map');
+
+    await tap('Use client Maple Books');
+
+    expect(getField('Client address')).toHaveDisplayValue('Main Street\nTaipei');
+    expect(getField('Payment terms')).toHaveDisplayValue('Cash');
+  });
+});
+
+describe('unsaved changes', () => {
+  test.each([
+    ['Save', 'Changed'],
+    ['Discard', 'Maple Books'],
+  ])('Android back and then %s leaves the client as %s', async (choiceName, expectedClient) => {
+    await openQuote();
+    await fillFields({ Client: 'Changed' });
+
+    await pressAndroidBack();
+    await tap(choiceName);
+
+    expect(await screen.findByLabelText(new RegExp(`^${expectedClient}, Q2027`))).toBeOnTheScreen();
+  });
+
+  test('going to the background saves a valid form', async () => {
+    const { readQuotes } = await openQuote();
+    await typeText('Client', 'Changed');
+
+    await changeAppState('background');
+
+    expect((await readQuotes())[0].client).toBe('Changed');
+  });
+
+  test('going to the background does not save an invalid form', async () => {
+    const { readQuotes } = await openQuote();
+    await fillFields({ Client: 'Changed', Tax: 'abc' });
+
+    await changeAppState('background');
+
+    expect((await readQuotes())[0].client).toBe('Maple Books');
+  });
+
+  test('a deleted quote is not written back from the background', async () => {
+    const { readQuotes } = await openQuote();
+    await fillFields({ Client: 'Changed' });
+    await tapEach(['More actions', 'Delete', 'Delete']);
+
+    await changeAppState('background');
+
+    expect(await readQuotes()).toEqual([]);
+  });
+
+  test('a failed save keeps the input and stays in the editor', async () => {
+    const { services, failure } = createFailingServices();
+    await openQuote({}, { services });
+    await fillFields({ Client: 'Changed' });
+    failure.sqlFragment = 'INSERT INTO QuoteLine';
+
+    await tapEach(['Back', 'Save']);
+
+    expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
+    expect(getField('Client')).toHaveDisplayValue('Changed');
+  });
+});
+
+describe('actions', () => {
+  test('Duplicate opens the copy', async () => {
+    await openQuote();
+
+    await tapEach(['More actions', 'Duplicate']);
+
+    expect(await screen.findByRole('heading', { name: 'Q2027-0002' })).toBeOnTheScreen();
+  });
+
+  test('an export saves first', async () => {
+    const { readQuotes } = await openQuote();
+    await typeText('Project', 'Osaka');
+
+    await tap('Export CSV');
+
+    expect((await readQuotes())[0].project).toBe('Osaka');
+  });
+
+  test('a double tap on Export PDF shares once', async () => {
+    const { device } = await openQuote();
+    const button = screen.getByRole('button', { name: 'Export PDF' });
+
+    await runAndSettle(() => [button, button].forEach((control) => fireEvent.press(control)));
+
+    expect(device.sharedFiles).toHaveLength(1);
+  });
+
+  test('an export asks before sending an unpriced line', async () => {
+    const { device } = await openQuote({ lines: [{ unitPrice: null }] });
+
+    await tap('Export PDF');
+
+    expect(screen.getByText('1 line has no price')).toBeOnTheScreen();
+    expect(device.sharedFiles).toEqual([]);
+  });
+
+  test('a PDF of more than 500 photos is offered without them', async () => {
+    const lines = Array(501).fill({ unitPrice: '1', thumbPath: 'photo.jpeg' });
+    const { device } = await openQuote({ lines });
+
+    await tapEach(['Export PDF', 'Export without photos']);
+
+    expect(device.sharedFiles).toMatchObject([{ name: 'Q2027-0001.pdf' }]);
+  });
+
+  test('a draft can be marked as sent after an export', async () => {
+    const { readQuotes } = await openQuote();
+
+    await tapEach(['Export PDF', 'Mark as sent']);
+
+    expect((await readQuotes())[0].status).toBe('sent');
+  });
+
+  test('Copy as text puts the quote on the clipboard', async () => {
+    const { device } = await openQuote();
+
+    await tapEach(['More actions', 'Copy as text']);
+
+    expect(device.clipboardText).toMatch(/^Quote Q2027-0001[^]*Total: NT\$150.00/);
+  });
+});
