@@ -51,3 +51,11 @@ export function countStoredContents(connection) {
      FROM Item`,
   );
 }
+
+/** SQLite reports damage as rows or, when it is severe, as an error. */
+export function isDatabaseIntact(connection) {
+  return connection.getFirstAsync('PRAGMA quick_check(1)').then(
+    (row) => row.quick_check === 'ok',
+    () => false,
+  );
+}

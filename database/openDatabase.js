@@ -4,6 +4,9 @@ import { AppError } from '@/domain/appError';
 import { createDatabase, runInTransaction } from './database';
 import { MIGRATIONS } from './migrations';
 
+// SQLite's default of 2 MB is less than one search of 10,000 items reads.
+const PAGE_CACHE_KIB = 16_384;
+
 async function migrateSchema(connection, migrations) {
   // The version is read first, so that a newer or unreadable file is never written to.
   const { user_version: storedVersion } = await connection.getFirstAsync('PRAGMA user_version');
@@ -14,7 +17,9 @@ async function migrateSchema(connection, migrations) {
     );
   }
 
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await connection.execAsync(
+    `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`,
+  );
   for (let version = storedVersion + 1; version <= migrations.length; version += 1) {
     await runInTransaction(connection, () =>
       connection.execAsync(`${migrations[version - 1]}; PRAGMA user_version = ${version}`),

@@ -6,6 +6,7 @@ import { LINE_COLUMNS, QUOTE_COLUMNS, TOTAL_COLUMNS } from './quoteQueries';
 import { buildUpsertClause, IN_JSON_LIST, insertRows, selectValues } from './sql';
 
 const STORED_COLUMNS = [...QUOTE_COLUMNS, ...TOTAL_COLUMNS, 'numberKey', 'clientKey', 'searchText'];
+const STORED_LINE_COLUMNS = [...LINE_COLUMNS, 'quoteId', 'position'];
 
 // insertRows serialises the Decimal totals to strings through their toJSON method.
 function buildQuoteRow(quote) {
@@ -18,7 +19,7 @@ function buildQuoteRow(quote) {
   };
 }
 
-/** Inserts or updates complete quotes, replacing their lines. */
+/** Inserts or updates complete quotes. Only the lines that changed are written. */
 export async function saveQuoteRows(connection, quotes) {
   await insertRows(connection, {
     table: 'Quote',
@@ -26,15 +27,18 @@ export async function saveQuoteRows(connection, quotes) {
     rows: quotes.map(buildQuoteRow),
     conflictClause: buildUpsertClause('id', STORED_COLUMNS),
   });
-  await connection.runAsync(`DELETE FROM QuoteLine WHERE quoteId ${IN_JSON_LIST}`, [
-    JSON.stringify(quotes.map((quote) => quote.id)),
-  ]);
+  const lineRows = quotes.flatMap((quote) =>
+    quote.lines.map((line, position) => ({ ...line, quoteId: quote.id, position })),
+  );
+  await connection.runAsync(
+    `DELETE FROM QuoteLine WHERE quoteId ${IN_JSON_LIST} AND id NOT ${IN_JSON_LIST}`,
+    [quotes, lineRows].map((rows) => JSON.stringify(rows.map((row) => row.id))),
+  );
   await insertRows(connection, {
     table: 'QuoteLine',
-    columns: [...LINE_COLUMNS, 'quoteId', 'position'],
-    rows: quotes.flatMap((quote) =>
-      quote.lines.map((line, position) => ({ ...line, quoteId: quote.id, position })),
-    ),
+    columns: STORED_LINE_COLUMNS,
+    rows: lineRows,
+    conflictClause: buildUpsertClause('id', STORED_LINE_COLUMNS),
   });
 }
 

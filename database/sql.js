@@ -18,12 +18,16 @@ export async function insertRows(connection, { table, columns, rows, conflictCla
   }
 }
 
-/** Returns the conflictClause that updates a row with the same keyColumn and keeps its createdAt. */
+/**
+ * Returns the conflictClause that updates a row with the same keyColumn and keeps its createdAt.
+ * An unchanged row is not written.
+ */
 export function buildUpsertClause(keyColumn, columns) {
-  const assignments = columns
-    .filter((column) => column !== keyColumn && column !== 'createdAt')
-    .map((column) => `${column} = excluded.${column}`);
-  return `ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments}`;
+  const updatedColumns = columns.filter((column) => column !== keyColumn && column !== 'createdAt');
+  const storedValues = `(${updatedColumns})`;
+  const newValues = `(${updatedColumns.map((column) => `excluded.${column}`)})`;
+  return `ON CONFLICT (${keyColumn}) DO UPDATE SET ${storedValues} = ${newValues}
+    WHERE ${storedValues} IS NOT ${newValues}`;
 }
 
 /** Sets those of columns that changes defines, in the rows whose id is in ids. */

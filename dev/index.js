@@ -8,9 +8,11 @@ import { seedSampleData } from './sample/seedSampleData';
 
 async function createPlatformServices() {
   if (process.env.EXPO_OS === 'web') {
-    return require('./preview/previewServices').createPreviewServices();
+    const { createPreviewServices } = require('./preview/previewServices');
+    return createPreviewServices();
   }
-  return { services: require('@/services/deviceServices').createDeviceServices(), options: {} };
+  const { createDeviceServices } = require('@/services/deviceServices');
+  return { services: createDeviceServices(), options: {} };
 }
 
 async function createDevServices() {

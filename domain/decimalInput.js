@@ -22,7 +22,8 @@ function normalizeCharacters(inputText) {
     .replace(/[！-～]/g, (character) =>
       String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
     )
-    .replace(/。/g, '.')
+    .replace(/[٠-٩۰-۹]/g, (arabicDigit) => String(arabicDigit.charCodeAt(0) % 16))
+    .replace(/[。٫]/g, '.')
     .replace(/￥/g, '¥')
     .replace(/[‘’ʼ]/g, "'")
     .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')

@@ -22,7 +22,10 @@ export function wouldChargeTaxTwice({ includedTaxPct }, taxRate) {
 }
 
 function removeTax(amount, includedTaxPct) {
-  return new Decimal(amount).div(toGrowthFactor(includedTaxPct));
+  const decimalAmount = new Decimal(amount);
+  return includedTaxPct === null
+    ? decimalAmount
+    : decimalAmount.div(toGrowthFactor(includedTaxPct));
 }
 
 /** Returns lines with each tax-inclusive price reduced to its price before tax, if taxRate > 0. */

@@ -12,12 +12,13 @@ export const Decimal = BaseDecimal.clone({
 });
 
 export const ZERO = new Decimal(0);
+const ONE_PERCENT = new Decimal('0.01');
 
 const SMALL_PRICE_SIGNIFICANT_DIGITS = 4;
 
 /** Converts an optional amount: null, undefined and '' are 0. */
 export function toDecimal(amount) {
-  return new Decimal(amount || 0);
+  return amount ? new Decimal(amount) : ZERO;
 }
 
 export function sumAmounts(amounts) {
@@ -25,12 +26,12 @@ export function sumAmounts(amounts) {
 }
 
 export function calculatePercentage(amount, percent) {
-  return amount.times(toDecimal(percent)).times('0.01');
+  return amount.times(toDecimal(percent)).times(ONE_PERCENT);
 }
 
 /** Returns 1 + percent ÷ 100. */
 export function toGrowthFactor(percent) {
-  return toDecimal(percent).times('0.01').plus(1);
+  return toDecimal(percent).times(ONE_PERCENT).plus(1);
 }
 
 export function roundToCurrency(amount, currency) {

@@ -3,6 +3,7 @@ import { addCalendarDays, countCalendarDays } from './calendarDays';
 import { Decimal, roundToCurrency, roundUnitPrice } from './money';
 
 export const STORED_QUOTE_STATUSES = ['draft', 'sent', 'accepted'];
+export const DISPLAY_STATUSES = [...STORED_QUOTE_STATUSES, 'expired'];
 export const DISCOUNT_TYPES = ['percent', 'amount'];
 
 const SEQUENCE_DIGIT_COUNT = 4;

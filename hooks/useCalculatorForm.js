@@ -50,7 +50,9 @@ export function useCalculatorForm(storedPreset) {
   const storeInputs = useLatestCallback(() => {
     if (!form.hasChanges) return;
     form.markSaved(form.values);
-    database.write([], (connection) => updateCalcPreset(connection, form.data)).catch(showError);
+    // Keeping the last valid amount could carry a price over into a total, or the reverse.
+    const changes = { amount: null, ...form.data };
+    database.write([], (connection) => updateCalcPreset(connection, changes)).catch(showError);
   });
   useEffect(storeInputs, [storeInputs, form.values]);
 

@@ -1,6 +1,7 @@
 // The form of a new or stored item.
 import { useFormatter } from '@/context/LocaleContext';
 import { useStorage } from '@/context/StorageContext';
+import { formatDecimalInput } from '@/domain/decimalInput';
 import { createItemSchemas, formatItemPriceInput } from '@/domain/items';
 import { mergeTags } from '@/domain/tags';
 import { getImageUri } from '@/operations/imageFiles';
@@ -15,7 +16,7 @@ export function useItemForm(item) {
     {
       ...item,
       price: formatItemPriceInput(item, decimalSeparator),
-      quantity: String(item.quantity),
+      quantity: formatDecimalInput(item.quantity, { decimalSeparator, currencyDigits: 0 }),
       newTags: '',
       newPhoto: null,
     },

@@ -1,9 +1,9 @@
 // A list query whose row limit grows as the user scrolls.
 import { useCallback, useState } from 'react';
 
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { FIRST_PAGE_ROW_COUNT } from '@/constants/paging';
 
-export const FIRST_PAGE_ROW_COUNT = 40;
+import { useDatabaseQuery } from './useDatabaseQuery';
 
 /**
  * listRows(connection, limit) must be stable; a new function starts again at the first page.

@@ -6,7 +6,7 @@ import { openStorage } from '@/operations/storage';
 
 async function loadSession(services, openedStorage) {
   try {
-    const storage = openedStorage ?? (await openStorage(services));
+    const storage = await openStorage(services, openedStorage);
     return { storage, settings: await storage.database.read(getSettings) };
   } catch (error) {
     return { error };
@@ -29,14 +29,14 @@ export function useStorageSession(services) {
     () =>
       storage?.database.subscribe(['settings'], async () => {
         const loadedSession = await loadSession(services, storage);
-        setSession((currentSession) => ({ ...currentSession, ...loadedSession }));
+        setSession(({ key }) => ({ ...loadedSession, key }));
       }),
     [services, storage],
   );
 
   const restartSession = useCallback(async () => {
     const loadedSession = await loadSession(services, storage);
-    setSession(({ key }) => ({ storage, ...loadedSession, key: key + 1 }));
+    setSession(({ key }) => ({ ...loadedSession, key: key + 1 }));
   }, [services, storage]);
 
   return { session, restartSession };

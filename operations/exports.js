@@ -1,8 +1,8 @@
 // Builds PDF and CSV files. Each function returns { uri, mimeType } for the share sheet.
-// Their options hold t and formatter, and for a PDF also includesPhotos, signal and onProgress.
+// Their options are { t, formatter, signal, onProgress }, and for a PDF also includesPhotos.
 import { getSettings } from '@/database/settingsRepository';
 import { toCalendarDay } from '@/domain/calendarDays';
-import { buildItemListCsv, buildQuoteCsv, buildQuoteListCsv } from '@/domain/documents/csv';
+import { buildQuoteCsv, createItemListFormat, createQuoteListFormat } from '@/domain/documents/csv';
 import { buildPriceListHtml } from '@/domain/documents/priceListHtml';
 import { getPageFormat } from '@/domain/documents/printLayout';
 import { buildQuoteHtml } from '@/domain/documents/quoteHtml';
@@ -11,6 +11,8 @@ import { getImageFormat } from '@/domain/files';
 import { createExportUri } from './exportFiles';
 import { getImageUri } from './imageFiles';
 import { createCheckpoint } from './scheduling';
+
+const CSV_BATCH_ROW_COUNT = 250;
 
 /** A missing file is left out, so that one lost photo does not block the document. */
 async function readImageDataUris(context, imagePaths, { awaitCheckpoint, onProgress }) {
@@ -55,6 +57,21 @@ async function exportCsv(context, title, csv) {
   return { uri, mimeType: 'text/csv' };
 }
 
+async function exportListCsv(
+  context,
+  { title, rows, csvHeader, formatBatch },
+  { signal, onProgress },
+) {
+  const awaitCheckpoint = createCheckpoint(signal);
+  let csv = csvHeader;
+  for (let startIndex = 0; startIndex < rows.length; startIndex += CSV_BATCH_ROW_COUNT) {
+    onProgress?.({ processedCount: startIndex, totalCount: rows.length });
+    await awaitCheckpoint();
+    csv += formatBatch(rows.slice(startIndex, startIndex + CSV_BATCH_ROW_COUNT));
+  }
+  return exportCsv(context, title, csv);
+}
+
 export function exportQuotePdf(context, quote, options) {
   const buildHtml = (documentContext) => buildQuoteHtml(quote, documentContext);
   return exportPdf(context, { title: quote.number, rows: quote.lines, buildHtml }, options);
@@ -71,12 +88,21 @@ export function exportPriceListPdf(context, items, options) {
   return exportPdf(context, { title, rows: items, buildHtml }, options);
 }
 
-export function exportItemListCsv(context, items, { t }) {
-  const today = toCalendarDay(context.clock.getNow());
-  return exportCsv(context, `${t('items.title')} ${today}`, buildItemListCsv(items, t));
+export function exportItemListCsv(context, items, options) {
+  const title = `${options.t('items.title')} ${toCalendarDay(context.clock.getNow())}`;
+  return exportListCsv(
+    context,
+    { title, rows: items, ...createItemListFormat(options.t) },
+    options,
+  );
 }
 
-export function exportQuoteListCsv(context, quotes, { t }) {
+export function exportQuoteListCsv(context, quotes, options) {
   const today = toCalendarDay(context.clock.getNow());
-  return exportCsv(context, `${t('quotes.title')} ${today}`, buildQuoteListCsv(quotes, today, t));
+  const title = `${options.t('quotes.title')} ${today}`;
+  return exportListCsv(
+    context,
+    { title, rows: quotes, ...createQuoteListFormat(options.t, today) },
+    options,
+  );
 }

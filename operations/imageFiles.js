@@ -20,7 +20,7 @@ export async function tryCleanup(cleanupPromise) {
 }
 
 /** The caller holds imageMutex. */
-export async function deleteUnreferencedImages(context, imagePaths) {
+async function deleteUnreferencedImages(context, imagePaths) {
   const unreferencedPaths = await context.database.read((connection) =>
     listUnreferencedImagePaths(connection, imagePaths),
   );

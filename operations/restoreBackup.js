@@ -1,6 +1,10 @@
-// Replaces all data with a backup's. Both functions return false when the user declines.
+// Replaces all data with a backup's. Each function returns false when the user declines.
 // options: { signal, onProgress, confirmRestore({ createdAt, backupCounts, storedCounts }) }.
-import { countStoredContents, replaceAllTables } from '@/database/backupRepository';
+import {
+  countStoredContents,
+  isDatabaseIntact,
+  replaceAllTables,
+} from '@/database/backupRepository';
 import { updateSettings } from '@/database/settingsRepository';
 import { countBackupContents } from '@/domain/backup/backupContents';
 
@@ -9,7 +13,7 @@ import { deleteOrphanedImages, tryCleanup } from './imageFiles';
 import { stageBackup } from './stageBackup';
 import { activateGeneration, getActiveGeneration, openStorageGeneration } from './storage';
 
-export function restoreBackup(context, backupUri, options) {
+function restoreInPlace(context, backupUri, options) {
   const { appVersion, database, fileStore, imageMutex } = context;
   return imageMutex.runExclusive(async () => {
     try {
@@ -37,10 +41,17 @@ export function restoreBackup(context, backupUri, options) {
 export async function restoreIntoNewStorage(services, backupUri, options) {
   const generation = (await getActiveGeneration(services)) + 1;
   const context = await openStorageGeneration(services, generation);
-  const isRestored = await restoreBackup(context, backupUri, {
+  const isRestored = await restoreInPlace(context, backupUri, {
     ...options,
     confirmRestore: (preview) => options.confirmRestore({ ...preview, storedCounts: null }),
   }).finally(context.database.close);
   if (isRestored) await activateGeneration(services, generation);
   return isRestored;
+}
+
+/** A database can open and still have damaged pages, whose rows could not be replaced. */
+export async function restoreBackup(context, backupUri, options) {
+  return (await context.database.read(isDatabaseIntact))
+    ? restoreInPlace(context, backupUri, options)
+    : restoreIntoNewStorage(context, backupUri, options);
 }

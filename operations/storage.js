@@ -1,6 +1,6 @@
 // Opens the storage: one database and its image directory.
 //
-// A restore from the database error screen must leave the unreadable files as they are, so it
+// A restore over an unreadable or damaged database must leave its files as they are, so it
 // fills a new generation of storage. Creating that generation's marker file activates it.
 import { Mutex } from 'async-mutex';
 
@@ -15,7 +15,7 @@ function getMarkerDirectoryUri({ fileStore, storageName }) {
   return joinUri(fileStore.documentDirectoryUri, `${storageName}-generations`);
 }
 
-export function getImageDirectoryUri({ fileStore, storageName }, generation) {
+function getImageDirectoryUri({ fileStore, storageName }, generation) {
   return joinUri(fileStore.documentDirectoryUri, `${storageName}-${generation}-images`);
 }
 
@@ -31,8 +31,8 @@ export async function activateGeneration(services, generation) {
 }
 
 /**
- * Returns the context that operations take: the services plus database, imageDirectoryUri and
- * imageMutex. Code that adds, deletes or copies out image files holds imageMutex.
+ * Returns the context that operations take: the services plus generation, database,
+ * imageDirectoryUri and imageMutex. Code that adds, deletes or copies out image files holds imageMutex.
  */
 export async function openStorageGeneration(services, generation) {
   const { databaseDriver, fileStore, locale, storageName } = services;
@@ -49,11 +49,13 @@ export async function openStorageGeneration(services, generation) {
     await database.close();
     throw error;
   }
-  return { ...services, database, imageDirectoryUri, imageMutex: new Mutex() };
+  return { ...services, generation, database, imageDirectoryUri, imageMutex: new Mutex() };
 }
 
-export async function openStorage(services) {
+/** Returns the active generation's context, which is openedStorage if that is still the one. */
+export async function openStorage(services, openedStorage) {
   const generation = await getActiveGeneration(services);
+  if (openedStorage?.generation === generation) return openedStorage;
   // An interrupted recovery leaves images in a generation that was never activated.
   await services.fileStore.deleteDirectory(getImageDirectoryUri(services, generation + 1));
   return openStorageGeneration(services, generation);

@@ -8,7 +8,7 @@ import { getPairKey } from '@/domain/rates';
 const RATE_REQUEST_TIMEOUT_MS = 10_000;
 
 const rateSchema = z.union([
-  z.number().check(z.positive()),
+  z.number().check(z.gte(1e-40), z.lte(1e40)),
   z.string().check(z.regex(/^(?=.*[1-9])\d{1,40}(\.\d{1,40})?$/)),
 ]);
 

@@ -37,7 +37,7 @@ function CalculatorForm({ storedPreset }) {
   function saveAsItem() {
     const { unitPrice, currency, includedTaxPct } = result;
     const price = unitPrice.toString();
-    const { quantity } = form.values;
+    const { quantity } = form.data;
     const item = createItem({ id: generateId(), price, currency, quantity, includedTaxPct });
     showOverlay(NewItemSheet, { item });
   }

@@ -55,7 +55,6 @@ export function CardPriceField({ item, priceEntry, isEditable }) {
             variant={text === '' ? 'body' : 'value'}
             inputMode="decimal"
             submitBehavior="submit"
-            selectTextOnFocus
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             readOnly={!isEditable}
             placeholder={t('items.addPrice')}

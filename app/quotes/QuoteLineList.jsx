@@ -1,7 +1,8 @@
 // The editor's scrolling body: a virtualised, reorderable list of lines between header and footer.
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { AppText } from '@/components/AppText';
@@ -10,11 +11,19 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Columns, Row } from '@/components/Row';
 import { KeyboardScrollView } from '@/components/ScreenScrollView';
-import { radii, spacing } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
-import { QuoteLineRow } from './QuoteLineRow';
+import { DRAG_DELAY_MS, QuoteLineRow } from './QuoteLineRow';
 import { useLineActions } from './useLineActions';
+
+// The list's own pan gesture would compete with scrolling and with the fields, so it starts only
+// in the column of drag handles, and only after the handle's long press has begun the drag.
+function createDragGesture() {
+  return Gesture.Pan()
+    .hitSlop({ right: 0, width: spacing.lg + MIN_TOUCH_SIZE })
+    .activateAfterLongPress(DRAG_DELAY_MS + 20);
+}
 
 function renderScrollView(props) {
   return <KeyboardScrollView {...props} />;
@@ -25,6 +34,8 @@ export function QuoteLineList({ quoteForm, header, footer }) {
   const styles = useStyles();
   const { lines, currency } = quoteForm.form.values;
   const { addLine, addItems, addPhotos, editLine, moveLine } = useLineActions(quoteForm);
+
+  const [dragGesture] = useState(createDragGesture);
 
   const renderLine = useCallback(
     ({ item: line, index }) => (
@@ -45,6 +56,7 @@ export function QuoteLineList({ quoteForm, header, footer }) {
       keyExtractor={(line) => line.id}
       renderItem={renderLine}
       onReorder={({ from, to }) => moveLine(from, to)}
+      panGesture={dragGesture}
       renderScrollComponent={renderScrollView}
       initialNumToRender={20}
       contentContainerStyle={styles.content}

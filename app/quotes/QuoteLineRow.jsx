@@ -14,6 +14,8 @@ import { useFormatter } from '@/context/LocaleContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { buildStatementLine } from '@/domain/quoteStatement';
 
+export const DRAG_DELAY_MS = 250;
+
 const MIN_DESCRIPTION_WIDTH = 100;
 const MOVE_OFFSETS = { moveUp: -1, moveDown: 1 };
 
@@ -62,7 +64,7 @@ export const QuoteLineRow = memo(function QuoteLineRow({ line, index, currency, 
         label={t('lines.drag', { description })}
         icon="reorder-two-outline"
         color="textSecondary"
-        delayLongPress={120}
+        delayLongPress={DRAG_DELAY_MS}
         onLongPress={startDrag}
         onPress={() => onEdit(index)}
       />

@@ -17,7 +17,7 @@ import { FLOATING_BUTTON_CLEARANCE, radii, spacing } from '@/constants/layout';
 import { useStorage } from '@/context/StorageContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { hasAnyQuote, listQuoteSummaries } from '@/database/quoteQueries';
-import { STORED_QUOTE_STATUSES } from '@/domain/quotes';
+import { DISPLAY_STATUSES } from '@/domain/quotes';
 import { useActionRunner } from '@/hooks/useActionRunner';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -27,7 +27,7 @@ import { exportQuoteListCsv } from '@/operations/exports';
 
 import { QuoteOverview } from './QuoteOverview';
 
-const STATUS_FILTERS = [null, ...STORED_QUOTE_STATUSES, 'expired'];
+const STATUS_FILTERS = [null, ...DISPLAY_STATUSES];
 const EMPTY_FILTER = { searchText: '', status: null };
 
 function QuoteListHeader({ filter, onChange }) {

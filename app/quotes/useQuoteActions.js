@@ -101,7 +101,7 @@ export function useQuoteActions({ form, saveForm }) {
 
   const sendPdf = (quote) =>
     sharePdf(exportQuotePdf, quote, { rows: quote.lines, showsPhotos: quote.showsPhotos });
-  const sendCsv = (quote) => shareCsv(exportQuoteCsv, quote);
+  const sendCsv = (quote) => shareCsv(exportQuoteCsv, quote, quote.lines);
 
   return {
     runningActionName,

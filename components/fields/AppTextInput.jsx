@@ -23,5 +23,5 @@ export function AppTextInput({ variant = 'value', style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0 },
+  input: { minWidth: 0, padding: 0, includeFontPadding: false },
 });

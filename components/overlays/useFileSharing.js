@@ -8,8 +8,11 @@ import { useStorage } from '@/context/StorageContext';
 import { useChoiceDialog } from './ChoiceDialog';
 import { useProgressDialog } from './ProgressDialog';
 
-// A PDF with fewer rows is ready within about a second, so the button's spinner is enough.
-const MIN_PROGRESS_ROW_COUNT = 40;
+// With fewer rows a file is ready within about a second, and needs no progress dialog.
+const PROGRESS_BY_FORMAT = {
+  pdf: { minRowCount: 40, unit: 'photos' },
+  csv: { minRowCount: 1500, unit: 'rows' },
+};
 
 /** exportFile is a function of operations/exports.js. Both functions resolve to true if shared. */
 export function useFileSharing() {
@@ -19,13 +22,18 @@ export function useFileSharing() {
   const { confirmAction } = useChoiceDialog();
   const runWithProgress = useProgressDialog();
 
-  async function shareFile({ uri, mimeType }) {
+  async function buildAndShare(format, rowCount, buildFile) {
+    const { minRowCount, unit } = PROGRESS_BY_FORMAT[format];
+    const { uri, mimeType } =
+      rowCount < minRowCount
+        ? await buildFile()
+        : await runWithProgress({ title: t('export.creatingFile'), unit }, buildFile);
     await storage.shareSheet.shareFile(uri, mimeType);
     return true;
   }
 
-  async function shareCsv(exportFile, content) {
-    return shareFile(await exportFile(storage, content, { t }));
+  function shareCsv(exportFile, content, rows = content) {
+    return buildAndShare('csv', rows.length, (job) => exportFile(storage, content, { t, ...job }));
   }
 
   async function sharePdf(exportFile, content, { rows, showsPhotos }) {
@@ -41,12 +49,9 @@ export function useFileSharing() {
     if (!isAccepted) return false;
 
     const options = { t, formatter, includesPhotos: showsPhotos && !hasTooManyPhotos };
-    const buildFile = (job) => exportFile(storage, content, { ...options, ...job });
-    const file =
-      rows.length < MIN_PROGRESS_ROW_COUNT
-        ? await buildFile()
-        : await runWithProgress({ title: t('export.creatingPdf'), unit: 'photos' }, buildFile);
-    return shareFile(file);
+    return buildAndShare('pdf', rows.length, (job) =>
+      exportFile(storage, content, { ...options, ...job }),
+    );
   }
 
   return { shareCsv, sharePdf };

@@ -138,8 +138,8 @@ CREATE TABLE QuoteLine (
   position INTEGER NOT NULL
 );
 CREATE INDEX QuoteLineByQuote ON QuoteLine (quoteId, position);
-CREATE INDEX QuoteLineByItem ON QuoteLine (itemId);
-CREATE INDEX QuoteLineByThumbPath ON QuoteLine (thumbPath);
+CREATE INDEX QuoteLineByItem ON QuoteLine (itemId) WHERE itemId IS NOT NULL;
+CREATE INDEX QuoteLineByThumbPath ON QuoteLine (thumbPath) WHERE thumbPath IS NOT NULL;
 
 CREATE TABLE QuoteSequence (
   year INTEGER PRIMARY KEY,

@@ -1,8 +1,9 @@
 // CSV exports: UTF-8 with a byte order mark, comma-separated, every field quoted.
 import Papa from 'papaparse';
 
+import { ITEM_STATUSES } from '../items';
 import { Decimal, toFixedAmount, toFixedUnitPrice } from '../money';
-import { getDisplayStatus } from '../quotes';
+import { DISPLAY_STATUSES, getDisplayStatus } from '../quotes';
 import { buildQuoteStatement } from '../quoteStatement';
 
 const QUOTE_COLUMNS = ['number', 'client', 'description', 'quantity', 'unitPrice', 'lineTotal'];
@@ -18,8 +19,12 @@ function escapeFormula(text) {
   return /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
 }
 
-function buildCsv(headings, rows) {
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse([headings, ...rows], { quotes: true })}\r\n`;
+function formatRows(rows) {
+  return `${Papa.unparse(rows, { quotes: true })}\r\n`;
+}
+
+function formatHeader(headings) {
+  return Papa.BYTE_ORDER_MARK + formatRows([headings]);
 }
 
 function translateColumns(columns, t) {
@@ -45,38 +50,48 @@ export function buildQuoteCsv(quote, t) {
     '',
     toFixedAmount(amount, currency),
   ]);
-  return buildCsv(translateColumns(QUOTE_COLUMNS, t), [...lineRows, ...totalRows]);
+  return formatHeader(translateColumns(QUOTE_COLUMNS, t)) + formatRows([...lineRows, ...totalRows]);
 }
 
-export function buildItemListCsv(items, t) {
-  const rows = items.map(({ name, status, tags, note, currency, quantity, price, ...item }) => [
+function translateStatuses(statuses, t) {
+  return Object.fromEntries(statuses.map((status) => [status, t(`statuses.${status}`)]));
+}
+
+/** A list is written in batches: csvHeader, and then formatBatch(rows) for each. */
+export function createItemListFormat(t) {
+  const statusLabels = translateStatuses(ITEM_STATUSES, t);
+  const formatRow = ({ name, status, tags, note, currency, quantity, price, includedTaxPct }) => [
     escapeFormula(name),
-    t(`statuses.${status}`),
+    statusLabels[status],
     escapeFormula(tags.join(', ')),
     escapeFormula(note),
     currency,
     quantity,
     price === null ? '' : toFixedUnitPrice(price, currency),
     price === null ? '' : toFixedAmount(new Decimal(price).times(quantity), currency),
-    item.includedTaxPct ?? '',
-  ]);
-  return buildCsv(translateColumns(ITEM_COLUMNS, t), rows);
+    includedTaxPct ?? '',
+  ];
+  return {
+    csvHeader: formatHeader(translateColumns(ITEM_COLUMNS, t)),
+    formatBatch: (items) => formatRows(items.map(formatRow)),
+  };
 }
 
-/** Each quote holds its unrounded subtotal, discount, tax and total. */
-export function buildQuoteListCsv(quotes, today, t) {
-  const headings = [
-    ...translateColumns(QUOTE_LIST_COLUMNS, t),
-    ...TOTAL_KINDS.map((kind) => t(`document.summary.${kind}`)),
-  ];
-  const rows = quotes.map((quote) => [
+/** Like createItemListFormat. Each quote holds its unrounded subtotal, discount, tax and total. */
+export function createQuoteListFormat(t, today) {
+  const statusLabels = translateStatuses(DISPLAY_STATUSES, t);
+  const totalHeadings = TOTAL_KINDS.map((kind) => t(`document.summary.${kind}`));
+  const formatRow = (quote) => [
     escapeFormula(quote.number),
     quote.issueDate,
     quote.validUntil,
     escapeFormula(quote.client),
-    t(`statuses.${getDisplayStatus(quote, today)}`),
+    statusLabels[getDisplayStatus(quote, today)],
     quote.currency,
     ...TOTAL_KINDS.map((kind) => toFixedAmount(quote[kind], quote.currency)),
-  ]);
-  return buildCsv(headings, rows);
+  ];
+  return {
+    csvHeader: formatHeader([...translateColumns(QUOTE_LIST_COLUMNS, t), ...totalHeadings]),
+    formatBatch: (quotes) => formatRows(quotes.map(formatRow)),
+  };
 }

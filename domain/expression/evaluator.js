@@ -2,6 +2,7 @@
 import { ExpressionError } from './expressionError';
 import { FUNCTIONS } from './functions';
 import { dropUnreliableDigits, isRoundingError } from './precision';
+import { memoizeResult } from './resultCache';
 
 const MAX_MAGNITUDE = '1e999';
 const MIN_EXPONENT = -999;
@@ -20,8 +21,10 @@ function addValues(left, right, Decimal) {
   return !left.isZero() && isRoundingError(sum, left) ? new Decimal(0) : sum;
 }
 
-function raiseToPower(base, exponent) {
-  const power = base.pow(dropUnreliableDigits(exponent));
+function raiseToPower(base, exponent, Decimal) {
+  const power = memoizeResult(`${base}^${exponent}`, Decimal, () =>
+    base.pow(dropUnreliableDigits(exponent)),
+  );
   if (power.isZero() && !base.isZero()) throw new ExpressionError('outOfRange', 'Power underflows');
   return power;
 }
@@ -29,7 +32,7 @@ function raiseToPower(base, exponent) {
 function evaluateBinary({ operator, left: leftNode, right: rightNode }, context) {
   const left = evaluateNode(leftNode, context);
   const right = evaluateNode(rightNode, context);
-  if (operator === '^') return raiseToPower(left, right);
+  if (operator === '^') return raiseToPower(left, right, context.Decimal);
   if (operator === '×') return left.times(right);
   if (operator === '÷') {
     if (right.isZero()) throw new ExpressionError('divisionByZero', 'Divisor is 0');
@@ -41,7 +44,10 @@ function evaluateBinary({ operator, left: leftNode, right: rightNode }, context)
 }
 
 function evaluateFunction({ text, operand }, context) {
-  const result = FUNCTIONS[text](dropUnreliableDigits(evaluateNode(operand, context)), context);
+  const argument = dropUnreliableDigits(evaluateNode(operand, context));
+  const result = memoizeResult(`${text}(${argument}) ${context.angleUnit}`, context.Decimal, () =>
+    FUNCTIONS[text](argument, context),
+  );
   if (!result.isFinite()) throw new ExpressionError('domain', `${text} is undefined here`);
   return result;
 }

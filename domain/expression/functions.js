@@ -10,28 +10,22 @@ function getRightAngle({ Decimal, angleUnit }) {
   return angleUnit === 'degrees' ? new Decimal(90) : Decimal.acos(0);
 }
 
-/** Returns { sine, cosine }, which are exact at every multiple of a right angle. */
-function calculateSineAndCosine(angle, context) {
+/** Returns sin(angle + rightAngleOffset right angles), exact at every multiple of a right angle. */
+function calculateSine(angle, context, rightAngleOffset = 0) {
   const { Decimal } = context;
   if (angle.abs().gte(MAX_ANGLE)) {
     throw new ExpressionError('outOfRange', `Angle is not below ${MAX_ANGLE}`);
   }
-  const rightAngleCount = angle.div(getRightAngle(context));
+  const rightAngleCount = angle.div(getRightAngle(context)).plus(rightAngleOffset);
   const nearestCount = rightAngleCount.round();
   if (isRoundingError(rightAngleCount.minus(nearestCount), rightAngleCount)) {
-    const quadrantIndex = nearestCount.mod(4).plus(4).mod(4).toNumber();
-    return {
-      sine: new Decimal(SINES_OF_RIGHT_ANGLES[quadrantIndex]),
-      cosine: new Decimal(SINES_OF_RIGHT_ANGLES[(quadrantIndex + 1) % 4]),
-    };
+    return new Decimal(SINES_OF_RIGHT_ANGLES[nearestCount.mod(4).plus(4).mod(4).toNumber()]);
   }
-  const radians = rightAngleCount.mod(4).times(Decimal.acos(0));
-  return { sine: radians.sin(), cosine: radians.cos() };
+  return rightAngleCount.mod(4).times(Decimal.acos(0)).sin();
 }
 
-function calculateTangent(angle, context) {
-  const { sine, cosine } = calculateSineAndCosine(angle, context);
-  return sine.div(cosine);
+function calculateCosine(angle, context) {
+  return calculateSine(angle, context, 1);
 }
 
 function convertFromRadians(radians, context) {
@@ -39,9 +33,9 @@ function convertFromRadians(radians, context) {
 }
 
 export const FUNCTIONS = {
-  sin: (angle, context) => calculateSineAndCosine(angle, context).sine,
-  cos: (angle, context) => calculateSineAndCosine(angle, context).cosine,
-  tan: calculateTangent,
+  sin: calculateSine,
+  cos: calculateCosine,
+  tan: (angle, context) => calculateSine(angle, context).div(calculateCosine(angle, context)),
   asin: (value, context) => convertFromRadians(value.asin(), context),
   acos: (value, context) => convertFromRadians(value.acos(), context),
   atan: (value, context) => convertFromRadians(value.atan(), context),
