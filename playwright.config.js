@@ -1,9 +1,11 @@
-// Browser tests and screenshots, both against the dev server's preview.
+// Browser tests, screenshots and the screen benchmark, all against the dev server's preview.
 const { defineConfig } = require('@playwright/test');
 
 const { getChromiumLaunchOptions } = require('./dev/chromium');
 
-const PORT = 8099;
+// The screen benchmark needs a production bundle, because React's development checks dominate timing.
+const isBenchmark = Boolean(process.env.SCREEN_BENCHMARK);
+const PORT = isBenchmark ? 8098 : 8099;
 
 module.exports = defineConfig({
   outputDir: 'build/playwright',
@@ -22,11 +24,12 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'bench', testDir: 'bench' },
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    command: `npm run dev -- --port ${PORT} ${isBenchmark ? '--no-dev' : ''}`,
     // Waiting for the bundle keeps its first build out of the tests' timeouts.
-    url: `http://localhost:${PORT}/dev/index.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+    url: `http://localhost:${PORT}/dev/index.bundle?platform=web&dev=${!isBenchmark}&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
     env: { EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     reuseExistingServer: !process.env.CI,
     timeout: 600_000,
