@@ -15,6 +15,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     testMatch: ['<rootDir>/test/{acceptance,app,services}/**/*.test.js'],
+    testPathIgnorePatterns: ['\\.node\\.test\\.js$'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/nativeMocks.js'],
     setupFilesAfterEnv: ['./test/support/testLifecycle.js'],
   };
@@ -28,6 +29,7 @@ module.exports = {
       displayName: 'node',
       testMatch: [
         '<rootDir>/test/{constants,database,domain,locales,operations,scripts}/**/*.test.js',
+        '<rootDir>/test/services/*.node.test.js',
       ],
       setupFilesAfterEnv: ['./test/support/testLifecycle.js'],
     },

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getItemSummary, listItemCards, listTags } from '@/database/itemQueries';
 import { Decimal, sumAmounts } from '@/domain/money';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatDecimalInput, getAmbiguousReadings, parseDecimalInput } from '@/domain/decimalInput';
 
@@ -10,6 +10,7 @@ describe.each(['.', ','])('with decimalSeparator "%s"', (decimalSeparator) => {
     ['12,5', '12.5'],
     ['１２．５', '12.5'],
     ['12。5', '12.5'],
+    ['١٢٫٥', '12.5'],
     ['1,234.56', '1234.56'],
     ['1.234,56', '1234.56'],
     ['1 234,56', '1234.56'],

@@ -1,5 +1,5 @@
 import BaseDecimal from 'decimal.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { convertResultToPrice, parsePastedNumber } from '@/domain/keypad/clipboardNumbers';
 import { evaluateEntries, getEntryTexts } from '@/domain/keypad/entries';

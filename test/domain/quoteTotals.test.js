@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { sumAmounts, ZERO } from '@/domain/money';
 import { buildQuoteStatement } from '@/domain/quoteStatement';

@@ -1,10 +1,13 @@
+import Papa from 'papaparse';
+
 import { listItems } from '@/database/itemQueries';
-import { exportQuoteCsv, exportQuotePdf } from '@/operations/exports';
+import { exportItemListCsv, exportQuoteCsv, exportQuotePdf } from '@/operations/exports';
 import { getImageUri } from '@/operations/imageFiles';
 import { replaceLogo } from '@/operations/photos';
 import { cleanUpAfterPreviousRun } from '@/operations/startup';
 
 import {
+  buildItem,
   buildQuote,
   buildTextOptions,
   openTestStorage,
@@ -54,6 +57,15 @@ test('writes inside the export directory whatever the quote number is', async ()
   expect(listFilePaths(storage.fileStore.cacheDirectoryUri)).toEqual([
     expect.stringMatching(/^exports\/[\w-]+\/__\.\._報價_1\.csv$/),
   ]);
+});
+
+test('writes every item of a list that spans several batches', async () => {
+  const items = Array.from({ length: 501 }, (_, index) => buildItem({ name: String(index) }));
+
+  const { uri } = await exportItemListCsv(storage, items, buildTextOptions());
+
+  const names = Papa.parse(readFileText(uri), { skipEmptyLines: true }).data.map(([name]) => name);
+  expect(names).toEqual(['Name', ...items.map((item) => item.name)]);
 });
 
 test('clears exports at the next start', async () => {

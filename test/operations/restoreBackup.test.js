@@ -190,6 +190,23 @@ test('writes images under generated names whatever paths the file holds', async 
   );
 });
 
+test('restores over a database that opens but has damaged pages', async () => {
+  const { rootpage } = await storage.database.read((connection) =>
+    connection.getFirstAsync("SELECT rootpage FROM sqlite_schema WHERE name = 'Item'"),
+  );
+  const pageByteCount = 4096;
+  const bytes = storage.databaseDriver.exportFile('tallytag-1.db');
+  await storage.databaseDriver.loadFile(
+    'tallytag-1.db',
+    bytes.fill(0xff, (rootpage - 1) * pageByteCount, rootpage * pageByteCount),
+  );
+  const damagedStorage = await openStorage(storage);
+
+  await restoreBackup(damagedStorage, backupUri, CONFIRMING_OPTIONS);
+
+  expect(await readStoredData(await openStorage(storage, damagedStorage))).toEqual(backupData);
+});
+
 describe('when the database does not open', () => {
   const UNREADABLE_BYTES = Buffer.alloc(4096, 'unreadable');
 

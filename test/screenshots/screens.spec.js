@@ -31,6 +31,19 @@ const SCENES = {
 // Long enough for a sheet to finish sliding and for images to load.
 const SETTLE_TIME_MS = 450;
 
+/** Runs in the page. Returns the reachable controls that lack a label or are under 44 pt. */
+function listInaccessibleControls() {
+  const selector = ['button', 'tab', 'radio', 'checkbox', 'switch']
+    .map((role) => `[role=${role}]`)
+    .join();
+  return [...document.querySelectorAll(selector)]
+    .filter((control) => !control.closest('[aria-hidden=true]'))
+    .filter(
+      (control) => !control.ariaLabel || Math.min(control.offsetWidth, control.offsetHeight) < 44,
+    )
+    .map((control) => `${control.ariaLabel} ${control.offsetWidth}×${control.offsetHeight}`);
+}
+
 for (const [variantName, variant] of Object.entries(VARIANTS)) {
   const { viewport, insets, colorScheme, language = 'en', sample = '1', fontScale = 1 } = variant;
 
@@ -53,6 +66,7 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
           async capture(name) {
             await page.waitForTimeout(SETTLE_TIME_MS);
             await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
+            expect.soft(await page.evaluate(listInaccessibleControls), name).toEqual([]);
           },
         });
         expect(driver.pageErrors.filter((message) => !message.includes('Injected'))).toEqual([]);

@@ -1,5 +1,5 @@
 // fast-check arbitraries for amounts and quotes.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Decimal } from '@/domain/money';
 

@@ -1,7 +1,7 @@
 // Seeds the property tests, fails a test that logs a warning, and deletes temporary files.
 import { format } from 'node:util';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { deleteTemporaryDirectories } from './nodeFileStore';
 
