@@ -66,7 +66,7 @@ export function PendingQueryState({ query }) {
       title={t('states.loadFailedTitle')}
       message={t('errors.loadFailed')}
     >
-      <Button label={t('common.retry')} icon="refresh" onPress={query.reload} />
+      <Button label={t('common.retry')} icon="refresh" onPress={query.reloadData} />
     </FullEmptyState>
   );
 }

@@ -17,17 +17,19 @@ export function ProgressBar({ label, fraction }) {
       aria-valuenow={percent}
       style={styles.track}
     >
+      <View style={[styles.fill, styles.remainder]} />
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: {
-    height: 6,
+  track: { height: 6 },
+  fill: {
+    position: 'absolute',
+    height: '100%',
     borderRadius: radii.pill,
-    backgroundColor: colors.border,
-    overflow: 'hidden',
+    backgroundColor: colors.primary,
   },
-  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.primary },
+  remainder: { width: '100%', opacity: 0.2 },
 }));

@@ -15,7 +15,7 @@ function createItemsStore() {
     editingItemId: null,
     // { text, errorCode } by item id. FlashList recycles cards, so they cannot hold a draft.
     priceDrafts: {},
-    // { itemIds, processedCount, failedCount, isRunning, cancel } of the latest import.
+    // { itemIds, processedCount, failedCount, isRunning, cancelImport } of the latest import.
     photoImport: null,
   }));
 }

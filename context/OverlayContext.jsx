@@ -11,17 +11,17 @@ const CurrentOverlayContext = createContext(null);
 
 function createOverlayController() {
   const store = createStore(() => ({ overlays: [] }));
-  const updateOverlays = (update) =>
-    store.setState(({ overlays }) => ({ overlays: update(overlays) }));
+  const updateOverlays = (transformOverlays) =>
+    store.setState(({ overlays }) => ({ overlays: transformOverlays(overlays) }));
   let nextId = 0;
 
-  /** Returns { result, close }. The component receives onClose(value), which resolves result. */
+  /** Returns { result, closeOverlay }. The component receives onClose(value), which resolves result. */
   function openOverlay(Component, props) {
     const isAlreadyOpen = store
       .getState()
       .overlays.some((overlay) => !overlay.isClosing && overlay.element.type === Component);
     // The second tap of a double tap must not stack a copy.
-    if (isAlreadyOpen) return { result: Promise.resolve(undefined), close: () => {} };
+    if (isAlreadyOpen) return { result: Promise.resolve(undefined), closeOverlay: () => {} };
 
     const id = nextId++;
     let resolveResult;
@@ -29,21 +29,28 @@ function createOverlayController() {
       resolveResult = resolve;
     });
 
-    function close(value) {
+    function closeOverlay(value) {
       resolveResult(value);
       updateOverlays((overlays) =>
         overlays.map((overlay) => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
       );
     }
 
-    const unmount = () => updateOverlays((overlays) => overlays.filter((other) => other.id !== id));
+    const unmountOverlay = () =>
+      updateOverlays((overlays) => overlays.filter((other) => other.id !== id));
 
     Keyboard.dismiss();
     updateOverlays((overlays) => [
       ...overlays,
-      { id, element: <Component {...props} onClose={close} />, close, unmount, isClosing: false },
+      {
+        id,
+        element: <Component {...props} onClose={closeOverlay} />,
+        closeOverlay,
+        unmountOverlay,
+        isClosing: false,
+      },
     ]);
-    return { result, close };
+    return { result, closeOverlay };
   }
 
   const showOverlay = (Component, props) => openOverlay(Component, props).result;
@@ -51,12 +58,12 @@ function createOverlayController() {
 }
 
 function OverlayLayer({ overlay, isTopmost }) {
-  const { element, unmount, isClosing } = overlay;
+  const { element, unmountOverlay, isClosing } = overlay;
   useEffect(() => {
     if (!isClosing) return undefined;
-    const timeoutId = setTimeout(unmount, OVERLAY_ANIMATION_DURATION_MS);
+    const timeoutId = setTimeout(unmountOverlay, OVERLAY_ANIMATION_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [isClosing, unmount]);
+  }, [isClosing, unmountOverlay]);
 
   return (
     <View style={[StyleSheet.absoluteFill, isClosing && styles.closing]} aria-hidden={!isTopmost}>
@@ -87,7 +94,7 @@ export function useOverlays() {
   return use(OverlayActionsContext);
 }
 
-/** Returns { isClosing, close } of the enclosing overlay, or null on a screen. */
+/** Returns { isClosing, closeOverlay } of the enclosing overlay, or null on a screen. */
 export function useCurrentOverlay() {
   return use(CurrentOverlayContext);
 }

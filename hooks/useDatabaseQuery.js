@@ -37,13 +37,14 @@ export function useDatabaseQuery(topics, runQuery, mergeData = replaceData) {
     };
   }, [database, topicsKey, runQuery, mergeData, reloadCount]);
 
-  const reload = useCallback(() => {
+  const reloadData = useCallback(() => {
     setResult(({ data }) => ({ data, error: null }));
     setReloadCount((count) => count + 1);
   }, []);
   const updateData = useCallback(
-    (update) => setResult(({ data, error }) => ({ data: data && update(data), error })),
+    (transformData) =>
+      setResult(({ data, error }) => ({ data: data && transformData(data), error })),
     [],
   );
-  return { ...result, reload, updateData };
+  return { ...result, reloadData, updateData };
 }

@@ -40,7 +40,7 @@ export function useBackgroundImport() {
       processedCount: 0,
       failedCount: 0,
       isRunning: true,
-      cancel: () => abortController.abort(),
+      cancelImport: () => abortController.abort(),
     });
     try {
       const { signal } = abortController;

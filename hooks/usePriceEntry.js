@@ -36,7 +36,7 @@ export function usePriceEntry(itemList) {
   const { decimalSeparator } = useFormatter();
   const { showError } = useToast();
   const editingItemId = useItemsState((state) => state.editingItemId);
-  const { data: items = [], hasMore, loadMore, reload, updateData } = itemList;
+  const { data: items = [], hasMore, loadMore, reloadData, updateData } = itemList;
 
   /** Resolves to false if the draft is invalid or was not stored; it then stays on its card. */
   const saveDraft = useLatestCallback(async (itemId) => {
@@ -66,7 +66,7 @@ export function usePriceEntry(itemList) {
     if (store.getState().editingItemId !== itemId) return;
     store.setState({ editingItemId: null });
     const { filter, sortOrder } = store.getState();
-    if (filter.priceFilter !== 'all' || sortOrder.startsWith('price')) reload();
+    if (filter.priceFilter !== 'all' || sortOrder.startsWith('price')) reloadData();
   });
 
   const closeKeyboard = useLatestCallback(async () => {

@@ -88,7 +88,10 @@ export function createBackup(context, { signal, onProgress } = {}) {
     const createdAt = now.toISOString();
     const awaitCheckpoint = createCheckpoint(signal);
     const snapshot = await takeSnapshot(context, awaitCheckpoint);
-    const imageByteCount = [...snapshot.byteCountsByPath.values()].reduce((a, b) => a + b, 0);
+    const imageByteCount = [...snapshot.byteCountsByPath.values()].reduce(
+      (sum, byteCount) => sum + byteCount,
+      0,
+    );
     await assertAvailableSpace(fileStore, imageByteCount * BASE64_SIZE_RATIO);
 
     const title = `Tallytag-backup-${lightFormat(now, 'yyyy-MM-dd-HHmmss')}`;

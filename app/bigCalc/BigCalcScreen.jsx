@@ -37,9 +37,9 @@ function useValueMenu({ value, insertValue }) {
   const { runAction } = useActionRunner();
 
   const menuActions = {
-    copy: () => copyText(formatCopiedValue(value, decimalSeparator)),
+    copyResult: () => copyText(formatCopiedValue(value, decimalSeparator)),
 
-    async paste() {
+    async pasteNumber() {
       const result = parsePastedNumber(await storage.clipboard.readText(), decimalSeparator);
       if (!result.errorCode) insertValue(result);
       else if (result.errorCode === 'ambiguousSeparator') showProblem(t('bigCalc.pasteAmbiguous'));
@@ -61,8 +61,8 @@ function useValueMenu({ value, insertValue }) {
     const actionName = await pickOption({
       title: t('bigCalc.title'),
       options: [
-        value && { value: 'copy', label: t('common.copyResult'), icon: 'copy-outline' },
-        { value: 'paste', label: t('bigCalc.paste'), icon: 'clipboard-outline' },
+        value && { value: 'copyResult', label: t('common.copyResult'), icon: 'copy-outline' },
+        { value: 'pasteNumber', label: t('bigCalc.paste'), icon: 'clipboard-outline' },
         value && {
           value: 'sendToCalculator',
           label: t('bigCalc.sendToCalculator'),

@@ -1,7 +1,7 @@
 // The keys. Their names are the keys of reduceKeypad.
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -50,11 +50,12 @@ const SCIENTIFIC_SYMBOLS = {
 };
 
 // The gap between keys is padding inside their targets, so no touch falls between two keys.
-function Key({ name, symbol, background, color, fontSize, ...props }) {
+function Key({ name, symbol, background, color, fontSizeRatio = 1, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const isSmallWindow = useIsSmallWindow();
+  const fontSize = Math.min(Math.max(useWindowDimensions().height / 28, 24), 42) * fontSizeRatio;
   return (
     <Touchable
       aria-label={/^\d$/.test(name) ? name : t(`bigCalc.keys.${name}`)}
@@ -63,14 +64,9 @@ function Key({ name, symbol, background, color, fontSize, ...props }) {
     >
       <View style={[styles.key, { backgroundColor: colors[background] }]}>
         {name === 'backspace' ? (
-          <Icon name="backspace-outline" size={26} />
+          <Icon name="backspace-outline" size={fontSize * 0.9} />
         ) : (
-          <AppText
-            variant="key"
-            color={color}
-            maxFontSizeMultiplier={1}
-            style={{ fontSize: fontSize ?? (isSmallWindow ? 24 : 30) }}
-          >
+          <AppText variant="key" color={color} maxFontSizeMultiplier={1} style={{ fontSize }}>
             {symbol}
           </AppText>
         )}
@@ -117,7 +113,7 @@ export const ScientificKeys = memo(function ScientificKeys({ onPressKey }) {
         key={baseName}
         name={name}
         symbol={SCIENTIFIC_SYMBOLS[name] ?? name}
-        fontSize={18}
+        fontSizeRatio={0.64}
         background={isActive ? 'primary' : undefined}
         color={isActive ? 'onPrimary' : 'primary'}
         aria-selected={isActive}

@@ -1,16 +1,15 @@
 // The price input of a card. It shows the formatted price until it is edited.
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AppTextInput } from '@/components/fields/AppTextInput';
-import { FieldError } from '@/components/fields/FieldFrame';
-import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
+import { FieldError, useFrameStyle } from '@/components/fields/FieldFrame';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
 import { textStyles } from '@/constants/typography';
 import { useItemsState } from '@/context/ItemsStoreContext';
 import { useFormatter } from '@/context/LocaleContext';
-import { createThemedStyles } from '@/context/ThemeContext';
 import { getCurrencyPrefix } from '@/domain/currencies';
 import { formatItemPriceInput } from '@/domain/items';
 import { useFittedFontSize } from '@/hooks/useFittedFontSize';
@@ -19,10 +18,10 @@ const FONT_SIZE_RANGE = { maxFontSize: textStyles.value.fontSize, minFontSize: 7
 
 export function CardPriceField({ item, priceEntry, isEditable }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { decimalSeparator, formatPercent, formatUnitPrice } = useFormatter();
   const draft = useItemsState((state) => state.priceDrafts[item.id]);
   const isEditing = useItemsState((state) => state.editingItemId === item.id);
+  const frameStyle = useFrameStyle(isEditing, draft?.errorCode);
   const inputRef = useRef(null);
 
   useEffect(() => {
@@ -44,7 +43,7 @@ export function CardPriceField({ item, priceEntry, isEditable }) {
 
   return (
     <View style={[styles.container, !isEditable && styles.readOnly]}>
-      <View style={[styles.box, isEditing && styles.focused, draft?.errorCode && styles.invalid]}>
+      <View style={[styles.box, frameStyle]}>
         <AppText variant="captionStrong" color="textSecondary" isCompact aria-hidden>
           {getCurrencyPrefix(item.currency)}
         </AppText>
@@ -77,7 +76,7 @@ export function CardPriceField({ item, priceEntry, isEditable }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { paddingHorizontal: 10, paddingBottom: 10 },
   readOnly: { pointerEvents: 'none' },
   box: {
@@ -85,14 +84,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 3,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.field,
-    borderWidth: 2,
-    borderColor: colors.inputBackground,
-    backgroundColor: colors.inputBackground,
   },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.error },
   inputArea: { flex: 1, marginVertical: -2 },
   input: { minHeight: MIN_TOUCH_SIZE },
   taxNote: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-}));
+});

@@ -31,7 +31,7 @@ function ImportStatus({ photoImport, onSelect }) {
   const pickCurrency = useCurrencyPicker();
   const { runAction } = useActionRunner();
   const title = useImportTitle(photoImport);
-  const { itemIds, processedCount, isRunning, cancel } = photoImport;
+  const { itemIds, processedCount, isRunning, cancelImport } = photoImport;
   const currency = importCurrency ?? baseCurrency;
 
   async function changeCurrency() {
@@ -69,7 +69,7 @@ function ImportStatus({ photoImport, onSelect }) {
           onPress={() => runAction('currency', changeCurrency)}
         />
         {isRunning ? (
-          <Chip label={t('common.cancel')} onPress={cancel} />
+          <Chip label={t('common.cancel')} onPress={cancelImport} />
         ) : (
           <Chip
             label={t('import.select')}

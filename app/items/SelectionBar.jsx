@@ -19,7 +19,7 @@ const ICON_ACTIONS = [
   { name: 'editTags', icon: 'pricetags-outline' },
   { name: 'setCurrency', icon: 'cash-outline' },
   { name: 'addToQuote', icon: 'documents-outline' },
-  { name: 'delete', icon: 'trash-outline', color: 'error' },
+  { name: 'deleteSelection', icon: 'trash-outline', color: 'error' },
 ];
 
 export function SelectionBar() {

@@ -16,10 +16,10 @@ export function SummaryCard({ filter }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const copyText = useCopyText();
-  const { data: summary, error, reload } = useItemSummary(filter);
+  const { data: summary, error, reloadData } = useItemSummary(filter);
   const { totals = [], pricedCount = 0, itemCount = 0 } = summary ?? {};
   const buttonProps = error
-    ? { label: t('common.retry'), icon: 'refresh', onPress: reload }
+    ? { label: t('common.retry'), icon: 'refresh', onPress: reloadData }
     : {
         label: t('common.copy'),
         icon: 'copy-outline',
@@ -40,7 +40,7 @@ export function SummaryCard({ filter }) {
             />
           ))}
         </ScrollView>
-        {totals.length === 0 && (
+        {(error || summary?.totals.length === 0) && (
           <AppText variant="value" color="onAccent" isCompact>
             {t(error ? 'states.loadFailedTitle' : 'items.noTotal')}
           </AppText>

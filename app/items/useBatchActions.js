@@ -109,7 +109,7 @@ export function useBatchActions() {
       }
     },
 
-    async delete() {
+    async deleteSelection() {
       const isConfirmed = await confirmAction({
         title: t('selection.deleteTitle', { count: getItemIds().length }),
         message: t('items.deleteMessage'),

@@ -69,7 +69,7 @@ function QuoteEditor({ initialQuote, isInitiallyStored }) {
         variant="onHeader"
         isCompact
         isBusy={actions.runningActionName === 'save'}
-        onPress={actions.save}
+        onPress={actions.saveQuote}
         style={styles.saveButton}
       />
       <HeaderButton

@@ -16,7 +16,8 @@ const WIDE_COLUMN_WIDTH = 220;
 export function QuoteOverview({ filter }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
-  const { data: overview = { open: [], accepted: [] }, error } = useQuoteOverview(filter);
+  const { data, error } = useQuoteOverview(filter);
+  const overview = data ?? { open: [], accepted: [] };
   if (error) return null;
 
   const hasLongAmount = [...overview.open, ...overview.accepted].some(
@@ -40,7 +41,7 @@ export function QuoteOverview({ filter }) {
             ))}
             {totals.length === 0 && (
               <AppText variant="value" color="onAccentSecondary">
-                {t('common.none')}
+                {data ? t('common.none') : '…'}
               </AppText>
             )}
           </View>

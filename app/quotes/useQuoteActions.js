@@ -66,7 +66,7 @@ export function useQuoteActions({ form, saveForm }) {
     copyText: () =>
       exportQuote((quote) => copyText(buildQuoteText(quote, { businessHeader, t, formatter }))),
 
-    async duplicate() {
+    async openDuplicate() {
       const quote = await saveForm();
       if (!quote) return;
       const copy = await duplicateQuote(storage, quote);
@@ -74,7 +74,7 @@ export function useQuoteActions({ form, saveForm }) {
       showSuccess(t('quotes.duplicated', { number: copy.number }));
     },
 
-    async delete() {
+    async confirmAndDelete() {
       const isConfirmed = await confirmAction({
         title: t('common.deleteNamed', { name: form.values.number }),
         message: t('quotes.deleteMessage'),
@@ -92,8 +92,13 @@ export function useQuoteActions({ form, saveForm }) {
       title: t('document.quote'),
       options: [
         { value: 'copyText', label: t('quotes.copyAsText'), icon: 'chatbubble-outline' },
-        { value: 'duplicate', label: t('quotes.duplicate'), icon: 'duplicate-outline' },
-        { value: 'delete', label: t('common.delete'), icon: 'trash-outline', isDestructive: true },
+        { value: 'openDuplicate', label: t('quotes.duplicate'), icon: 'duplicate-outline' },
+        {
+          value: 'confirmAndDelete',
+          label: t('common.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+        },
       ],
     });
     await menuActions[actionName]?.();
@@ -107,7 +112,7 @@ export function useQuoteActions({ form, saveForm }) {
     runningActionName,
     requestLeave,
     offersMarkAsSent: wasExported && form.values.status === 'draft',
-    save: () => runAction('save', () => saveAndConfirm('quotes.saved')),
+    saveQuote: () => runAction('save', () => saveAndConfirm('quotes.saved')),
     exportPdf: () => runAction('pdf', () => exportQuote(sendPdf)),
     exportCsv: () => runAction('csv', () => exportQuote(sendCsv)),
     openMenu: () => runAction('menu', openMenu),

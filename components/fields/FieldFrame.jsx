@@ -24,6 +24,12 @@ export function FieldError({ errorCode, inputText }) {
   );
 }
 
+/** Returns the background and the ring of a field's box. */
+export function useFrameStyle(isFocused, errorCode) {
+  const styles = useStyles();
+  return [styles.frame, isFocused && styles.focused, errorCode && styles.invalid];
+}
+
 export function FieldFrame({
   Container = Pressable,
   label,
@@ -34,12 +40,10 @@ export function FieldFrame({
   ...containerProps
 }) {
   const styles = useStyles();
+  const frameStyle = useFrameStyle(isFocused, errorCode);
   return (
     <View>
-      <Container
-        style={[styles.box, isFocused && styles.focused, errorCode && styles.invalid]}
-        {...containerProps}
-      >
+      <Container style={[styles.box, frameStyle]} {...containerProps}>
         <AppText variant="small" color="textSecondary" aria-hidden>
           {label}
         </AppText>
@@ -56,6 +60,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: 5,
+  },
+  frame: {
     borderRadius: radii.field,
     borderWidth: 2,
     borderColor: colors.inputBackground,

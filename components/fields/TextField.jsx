@@ -19,6 +19,9 @@ const FONT_SIZE_RANGE = {
   maxFontScale: MAX_FONT_SCALE,
 };
 
+// A number that has shrunk below this size leaves no room for its unit.
+const MIN_UNIT_FONT_SIZE = 13;
+
 // iOS adds a Done bar to its decimal pad only when returnKeyType is set.
 const NUMERIC_INPUT_PROPS = { inputMode: 'decimal', returnKeyType: 'done', autoCorrect: false };
 
@@ -51,7 +54,10 @@ export function TextField({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const isErrorDeferred = isFocused && DEFERRED_ERROR_CODES.includes(errorCode);
-  const { fontSize, onLayout } = useFittedFontSize(isNumeric ? value : '', FONT_SIZE_RANGE);
+  const { fontSize, onLayout } = useFittedFontSize(
+    isNumeric ? value + (unit ?? '') : '',
+    FONT_SIZE_RANGE,
+  );
 
   return (
     <FieldFrame
@@ -64,7 +70,13 @@ export function TextField({
       onPress={() => inputRef.current.focus()}
     >
       <View style={styles.inputArea} onLayout={onLayout}>
-        {unit && <UnitSuffix text={value || placeholder} unit={unit} fontSize={fontSize} />}
+        {unit && (
+          <UnitSuffix
+            text={value || placeholder}
+            unit={fontSize < MIN_UNIT_FONT_SIZE ? '' : unit}
+            fontSize={fontSize}
+          />
+        )}
         <AppTextInput
           ref={inputRef}
           aria-label={accessibilityLabel}

@@ -56,7 +56,7 @@ export function BottomSheet({ title, subtitle, hasChanges = false, isList = fals
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const { isClosing, close } = useCurrentOverlay();
+  const { isClosing, closeOverlay } = useCurrentOverlay();
   const { confirmAction } = useChoiceDialog();
   const animationConfigs = useBottomSheetTimingConfigs(ANIMATION_CONFIG);
   const sheetRef = useRef(null);
@@ -71,7 +71,7 @@ export function BottomSheet({ title, subtitle, hasChanges = false, isList = fals
         cancelLabel: t('unsaved.keepEditing'),
         isDestructive: true,
       }));
-    if (canClose) close();
+    if (canClose) closeOverlay();
   });
   useBackButton(requestClose, !isClosing);
 
@@ -116,7 +116,7 @@ export function BottomSheet({ title, subtitle, hasChanges = false, isList = fals
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       backdropComponent={renderBackdrop}
-      onClose={() => close()}
+      onClose={() => closeOverlay()}
     >
       {isList ? (
         <View style={[styles.content, styles.listContent, { paddingBottom: insets.bottom }]}>

@@ -9,7 +9,7 @@ import { Dialog } from './Dialog';
 
 function ChoiceDialog({ choices = [], cancelLabel, content, onClose, ...props }) {
   const { t } = useTranslation();
-  const cancel = () => onClose();
+  const cancelDialog = () => onClose();
   const actions = (
     <>
       {choices.map(({ value, ...buttonProps }) => (
@@ -20,13 +20,13 @@ function ChoiceDialog({ choices = [], cancelLabel, content, onClose, ...props })
           label={cancelLabel ?? t('common.cancel')}
           variant={choices.length === 0 ? 'primary' : 'plain'}
           isCompact
-          onPress={cancel}
+          onPress={cancelDialog}
         />
       )}
     </>
   );
   return (
-    <Dialog actions={actions} onCancel={cancel} {...props}>
+    <Dialog actions={actions} onCancel={cancelDialog} {...props}>
       {content}
     </Dialog>
   );

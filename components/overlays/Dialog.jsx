@@ -7,12 +7,14 @@ import { useCurrentOverlay } from '@/context/OverlayContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
 import { AppText } from '../AppText';
 
 /** Android's back button calls onCancel. */
 export function Dialog({ title, message, artwork, actions, onCancel, children }) {
   const styles = useStyles();
+  const isSmallWindow = useIsSmallWindow();
   const insets = useSafeAreaInsets();
   const { isClosing } = useCurrentOverlay();
   useBackButton(onCancel, !isClosing);
@@ -24,14 +26,14 @@ export function Dialog({ title, message, artwork, actions, onCancel, children })
       <View style={[styles.backdrop, { top: -insets.top, bottom: -insets.bottom }]} />
       <View role="dialog" aria-modal aria-label={title} style={styles.card}>
         <ScrollView contentContainerStyle={styles.content}>
-          {artwork}
+          {!isSmallWindow && artwork}
           <AppText variant="heading" role="heading" isCompact>
             {title}
           </AppText>
           {message && <AppText color="textSecondary">{message}</AppText>}
           {children}
         </ScrollView>
-        <View style={styles.actions}>{actions}</View>
+        {actions && <View style={styles.actions}>{actions}</View>}
       </View>
     </View>
   );

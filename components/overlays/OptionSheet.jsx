@@ -24,14 +24,14 @@ function OptionSheet({ title, subtitle, options, selectedValue, onClose }) {
     <BottomSheet title={title} subtitle={subtitle}>
       <View>
         {options.filter(Boolean).map(({ value, ...rowProps }) => {
-          const select = () => onClose(value);
+          const selectOption = () => onClose(value);
           return selectedValue === undefined ? (
-            <ListRow key={value} onPress={select} {...rowProps} />
+            <ListRow key={value} onPress={selectOption} {...rowProps} />
           ) : (
             <OptionRow
               key={value}
               isSelected={value === selectedValue}
-              onPress={select}
+              onPress={selectOption}
               {...rowProps}
             />
           );

@@ -1,32 +1,48 @@
 // Counted progress of a job that the user waits for, with Cancel.
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { useOverlays } from '@/context/OverlayContext';
+import { useColors } from '@/context/ThemeContext';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
 import { Dialog } from './Dialog';
 
 function ProgressDialog({ store, onCancel }) {
   const { t } = useTranslation();
+  const colors = useColors();
   const { title, unit, processedCount, totalCount, isCancellable } = useStore(store);
-  const cancel = () => isCancellable && onCancel();
+  const isCounted = isCancellable && totalCount > 0;
+  const cancelJob = () => isCancellable && onCancel();
   return (
     <Dialog
       title={title}
-      onCancel={cancel}
+      onCancel={cancelJob}
       actions={
-        isCancellable && <Button label={t('common.cancel')} variant="secondary" onPress={cancel} />
+        isCancellable && (
+          <Button label={t('common.cancel')} variant="secondary" onPress={cancelJob} />
+        )
       }
     >
-      <ProgressBar label={title} fraction={totalCount > 0 ? processedCount / totalCount : 0} />
-      <AppText color="textSecondary" isNumeric>
-        {totalCount > 0 && isCancellable
-          ? t(`progress.${unit}`, { processedCount, totalCount })
-          : t('progress.working')}
-      </AppText>
+      {isCounted ? (
+        <>
+          <ProgressBar label={title} fraction={processedCount / totalCount} />
+          <AppText color="textSecondary" isNumeric>
+            {t(`progress.${unit}`, { processedCount, totalCount })}
+          </AppText>
+        </>
+      ) : (
+        <Row>
+          <ActivityIndicator color={colors.primary} aria-label={title} />
+          <AppText color="textSecondary" style={styles.message}>
+            {t('progress.working')}
+          </AppText>
+        </Row>
+      )}
     </Dialog>
   );
 }
@@ -50,7 +66,11 @@ export function useProgressDialog() {
     try {
       return await runJob({ signal: abortController.signal, onProgress: store.setState });
     } finally {
-      overlay.close();
+      overlay.closeOverlay();
     }
   };
 }
+
+const styles = StyleSheet.create({
+  message: { flex: 1 },
+});

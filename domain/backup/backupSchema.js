@@ -47,7 +47,11 @@ const currency = z.string().check(z.refine(isKnownCurrency));
 const name = z.string().check(z.maxLength(MAX_NAME_LENGTH));
 const key = name.check(z.minLength(1));
 const note = z.string().check(z.maxLength(MAX_NOTE_LENGTH));
-const instant = z.iso.datetime();
+// Instants are sorted as text, so an offset is converted to UTC.
+const instant = z.pipe(
+  z.iso.datetime({ offset: true }),
+  z.transform((text) => new Date(text).toISOString()),
+);
 const imagePath = z.nullable(key);
 const calculatorResult = note.check(z.regex(/^-?\d+(\.\d+)?(E-?\d{1,3})?$/));
 const pricingFields = {

@@ -14,6 +14,6 @@ function renderValue(value) {
 }
 
 /** Nested templates and arrays of them are inserted as markup; null and false render nothing. */
-export function markup(strings, ...values) {
+export function renderHtml(strings, ...values) {
   return new Markup(strings.map((string, index) => string + renderValue(values[index])).join(''));
 }

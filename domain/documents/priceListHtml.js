@@ -1,5 +1,5 @@
 // The HTML of a price list PDF. Notes, tags and statuses are private, so they are left out.
-import { markup } from './html';
+import { renderHtml } from './html';
 import { renderDocument, renderLineTable } from './printLayout';
 
 /** context is the same as for buildQuoteHtml. */
@@ -27,7 +27,7 @@ export function buildPriceListHtml(items, today, context) {
     {
       title: t('document.priceList'),
       heading: t('document.priceList'),
-      reference: markup`<p class="secondary">${formatter.formatDay(today)}</p>`,
+      reference: renderHtml`<p class="secondary">${formatter.formatDay(today)}</p>`,
       body: renderLineTable(headings, rows, imagesByPath),
     },
     context,

@@ -1,5 +1,5 @@
 // The page, letterhead and table rows shared by the quote PDF and the price list PDF.
-import { markup } from './html';
+import { renderHtml } from './html';
 
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'CR', 'GT', 'PA', 'PR', 'SV', 'VE'];
 
@@ -7,7 +7,7 @@ const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'CR', 'GT', 'PA', 'P
 const A4_PAGE = { name: 'A4', width: 595, height: 842, margin: 42 };
 const LETTER_PAGE = { name: 'letter', width: 612, height: 792, margin: 42 };
 
-const STYLES = markup`
+const STYLES = renderHtml`
   * { box-sizing: border-box; }
   body { margin: 0; color: #14231A; overflow-wrap: anywhere;
     font: 10pt/1.45 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; }
@@ -43,8 +43,8 @@ const STYLES = markup`
     font-size: 13pt; font-weight: 700; }
 `;
 
-// Three numbers of this length fit beside a description; a longer one may wrap.
-const MAX_UNWRAPPED_NUMBER_LENGTH = 20;
+// A longer number wraps, so that it cannot push the table off the page.
+const MAX_UNWRAPPED_NUMBER_LENGTH = 24;
 
 export function getPageFormat(regionCode) {
   return LETTER_REGIONS.includes(regionCode) ? LETTER_PAGE : A4_PAGE;
@@ -52,11 +52,11 @@ export function getPageFormat(regionCode) {
 
 export function renderNumberCell(text) {
   const className = text.length > MAX_UNWRAPPED_NUMBER_LENGTH ? 'number long' : 'number';
-  return markup`<td class="${className}">${text}</td>`;
+  return renderHtml`<td class="${className}">${text}</td>`;
 }
 
 function renderImage(className, dataUri) {
-  return markup`<img class="${className}" alt="" src="${dataUri}">`;
+  return renderHtml`<img class="${className}" alt="" src="${dataUri}">`;
 }
 
 /**
@@ -70,20 +70,20 @@ export function renderLineTable(headings, rows, imagesByPath) {
   function renderRow({ description, thumbPath, numberTexts }) {
     const photo = imagesByPath.has(thumbPath)
       ? renderImage('photo', imagesByPath.get(thumbPath))
-      : hasPhotos && markup`<span class="photo" style="height: 0"></span>`;
-    return markup`<tr><td><div class="description">${photo}<p>${description}</p></div></td>
+      : hasPhotos && renderHtml`<span class="photo" style="height: 0"></span>`;
+    return renderHtml`<tr><td><div class="description">${photo}<p>${description}</p></div></td>
       ${numberTexts.map(renderNumberCell)}</tr>`;
   }
 
-  return markup`<table class="lines">
+  return renderHtml`<table class="lines">
     <thead><tr><th>${descriptionHeading}</th>
-      ${numberHeadings.map((heading) => markup`<th class="number">${heading}</th>`)}</tr></thead>
+      ${numberHeadings.map((heading) => renderHtml`<th class="number">${heading}</th>`)}</tr></thead>
     <tbody>${rows.map(renderRow)}</tbody></table>`;
 }
 
 function renderBusiness(businessHeader, logoDataUri) {
   const [businessName, ...detailLines] = businessHeader.split('\n');
-  return markup`<div class="business">${logoDataUri && renderImage('logo', logoDataUri)}
+  return renderHtml`<div class="business">${logoDataUri && renderImage('logo', logoDataUri)}
     <div><p class="name">${businessName}</p><p class="secondary">${detailLines.join('\n')}</p></div>
   </div>`;
 }
@@ -93,7 +93,7 @@ export function renderDocument(
   { title, heading, reference, body },
   { businessHeader, logoPath, imagesByPath, pageFormat, formatter },
 ) {
-  return markup`<!DOCTYPE html>
+  return renderHtml`<!DOCTYPE html>
 <html lang="${formatter.language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">

@@ -1,11 +1,11 @@
 // The HTML of a quote PDF.
 import { buildQuoteStatement, formatSummaryRow } from '../quoteStatement';
-import { markup } from './html';
+import { renderHtml } from './html';
 import { renderDocument, renderLineTable, renderNumberCell } from './printLayout';
 
 function renderSection(heading, strongText, text) {
   if (!strongText && !text) return null;
-  return markup`<section><h2>${heading}</h2><p class="name">${strongText}</p><p>${text}</p></section>`;
+  return renderHtml`<section><h2>${heading}</h2><p class="name">${strongText}</p><p>${text}</p></section>`;
 }
 
 function renderLines(lines, currency, { imagesByPath, t, formatter }) {
@@ -28,9 +28,9 @@ function renderTotals(summaryRows, quote, { t, formatter }) {
   const rows = summaryRows.map((row) => {
     const { kind, label, amountText } = formatSummaryRow(row, quote, { t, formatter });
     const rowLabel = kind === 'total' ? t('document.totalIn', { currency: quote.currency }) : label;
-    return markup`<tr class="${kind}"><td>${rowLabel}</td>${renderNumberCell(amountText)}</tr>`;
+    return renderHtml`<tr class="${kind}"><td>${rowLabel}</td>${renderNumberCell(amountText)}</tr>`;
   });
-  return markup`<table class="totals">${rows}</table>`;
+  return renderHtml`<table class="totals">${rows}</table>`;
 }
 
 /** context: { businessHeader, logoPath, imagesByPath, pageFormat, t, formatter }. */
@@ -38,14 +38,14 @@ export function buildQuoteHtml(quote, context) {
   const { t, formatter } = context;
   const { lines, summaryRows } = buildQuoteStatement(quote);
   const renderDay = (column) =>
-    markup`<p><span class="secondary">${t(`document.columns.${column}`)}</span> ${formatter.formatDay(quote[column])}</p>`;
+    renderHtml`<p><span class="secondary">${t(`document.columns.${column}`)}</span> ${formatter.formatDay(quote[column])}</p>`;
 
   return renderDocument(
     {
       title: quote.number,
       heading: t('document.quote'),
-      reference: markup`<p class="name">${quote.number}</p>${renderDay('issueDate')}${renderDay('validUntil')}`,
-      body: markup`
+      reference: renderHtml`<p class="name">${quote.number}</p>${renderDay('issueDate')}${renderDay('validUntil')}`,
+      body: renderHtml`
         <div class="columns">
           ${renderSection(t('document.columns.client'), quote.client, quote.clientAddress)}
           ${renderSection(t('document.project'), quote.project, '')}

@@ -4,7 +4,14 @@
 // 640 → 704 → 754 → tax 37.70 → fee 15.834 → 807.53. The formulas stand.
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, getField, openTab, renderApp, tap, tapEach } from '../support/appDriver';
+import {
+  fillFields,
+  getField,
+  openTab,
+  renderApp,
+  tapControl,
+  tapControls,
+} from '../support/appDriver';
 
 const RATE_LABEL = 'Rate from USD to TWD';
 
@@ -33,7 +40,7 @@ test.each([
 ])('check 2: reverse mode turns total %s into price %s', async (total, expectedPrice) => {
   await enterForwardInputs();
 
-  await tap('Reverse', 'radio');
+  await tapControl('Reverse', 'radio');
   await fillFields({ Total: total });
 
   expect(screen.getByLabelText(`Price US$${expectedPrice}`)).toBeOnTheScreen();
@@ -41,10 +48,10 @@ test.each([
 
 test('check 3: an offline update shows an error and keeps the rate and its time', async () => {
   const { device } = await renderApp();
-  await tap('Update rate');
+  await tapControl('Update rate');
   Object.assign(device, { isOffline: true, now: new Date(2027, 0, 10, 15, 0) });
 
-  await tap('Update rate');
+  await tapControl('Update rate');
 
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
   expect(getField(RATE_LABEL)).toHaveDisplayValue('32');
@@ -54,9 +61,9 @@ test('check 3: an offline update shows an error and keeps the rate and its time'
 test('check 11: the history lists "2^10 = 1,024", and tapping it loads the result', async () => {
   await renderApp();
   await openTab('Big Calc');
-  await tapEach(['Scientific', '2', 'Power', '1', '0', 'Equals', 'All clear', 'History']);
+  await tapControls(['Scientific', '2', 'Power', '1', '0', 'Equals', 'All clear', 'History']);
 
-  await tap('2^10 = 1,024');
+  await tapControl('2^10 = 1,024');
 
   expect(screen.getByLabelText('Expression 1,024')).toBeOnTheScreen();
 });
@@ -65,9 +72,9 @@ test('check 12: 5 ÷ 0 shows "Error" and adds no history entry', async () => {
   await renderApp();
   await openTab('Big Calc');
 
-  await tapEach(['5', 'Divide', '0', 'Equals']);
+  await tapControls(['5', 'Divide', '0', 'Equals']);
 
   expect(screen.getByText('Error')).toBeOnTheScreen();
-  await tap('History');
+  await tapControl('History');
   expect(await screen.findByText('No calculations yet')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { saveQuote } from '@/operations/quotes';
 
-import { fillFields, openTab, renderApp, tap, tapEach } from '../support/appDriver';
+import { fillFields, openTab, renderApp, tapControl, tapControls } from '../support/appDriver';
 import { buildQuote, readStoredData } from '../support/builders';
 import { writePickedPhoto } from '../support/fakeServices';
 
@@ -13,7 +13,7 @@ async function importThreePhotos() {
   app.device.pickedPhotoUris = ['a', 'b', 'c'].map((label) =>
     writePickedPhoto(app.services, label),
   );
-  await tap('Add photos');
+  await tapControl('Add photos');
   await screen.findByText('3 photos added');
   return app;
 }
@@ -26,16 +26,16 @@ async function priceTwoItems() {
 
 async function writeQuote() {
   const app = await priceTwoItems();
-  await tap('Select');
-  await tapEach([/^Item 1,/, /^Item 2,/], 'checkbox');
-  await tap('New quote');
+  await tapControl('Select');
+  await tapControls([/^Item 1,/, /^Item 2,/], 'checkbox');
+  await tapControl('New quote');
   await fillFields({ Client: '小日子選物', Project: 'Tokyo trip', Discount: '10', Tax: '5' });
   return app;
 }
 
 async function createBackup() {
   const app = await writeQuote();
-  await tapEach(['Save', 'Back', 'Settings', /^Create backup/, 'Share', 'Back']);
+  await tapControls(['Save', 'Back', 'Settings', /^Create backup/, 'Share', 'Back']);
   return {
     ...app,
     backupUri: app.device.sharedFiles[0].uri,
@@ -45,7 +45,7 @@ async function createBackup() {
 
 async function restoreBackup(device, backupUri) {
   device.pickedFileUri = backupUri;
-  await tapEach(['Settings', 'Restore backup', 'Replace my data']);
+  await tapControls(['Settings', 'Restore backup', 'Replace my data']);
   await screen.findByText('Backup restored');
 }
 
@@ -62,7 +62,7 @@ test('check 4: three photos become three unpriced cards with files within the li
 test('check 5: the Unpriced filter shows one card under an unchanged summary', async () => {
   await priceTwoItems();
 
-  await tap('Unpriced');
+  await tapControl('Unpriced');
 
   expect(screen.getAllByLabelText(/^Price of Item/)).toHaveLength(1);
   expect(screen.getByText('NT$150.00')).toBeOnTheScreen();
@@ -83,10 +83,10 @@ test('check 7: a duplicate quote number shows an error and is not saved', async 
     arrangeData: (context) => saveQuote(context, buildQuote({ number: 'Q2025-0001' })),
   });
   await openTab('Quotes');
-  await tap('New quote');
+  await tapControl('New quote');
   await fillFields({ Number: 'Q2025-0001' });
 
-  await tap('Save');
+  await tapControl('Save');
 
   expect(screen.getByText('Another quote already has this number.')).toBeOnTheScreen();
   expect((await readStoredData(storage)).quotes).toHaveLength(1);
@@ -95,7 +95,7 @@ test('check 7: a duplicate quote number shows an error and is not saved', async 
 test('check 8: Export PDF shares the header fields, the lines and the four totals', async () => {
   const { device } = await writeQuote();
 
-  await tap('Export PDF');
+  await tapControl('Export PDF');
 
   const [{ name, text }] = device.sharedFiles;
   expect(name).toBe('Q2027-0001.pdf');
@@ -106,7 +106,7 @@ test('check 8: Export PDF shares the header fields, the lines and the four total
 test('check 9: Export CSV shares UTF-8 with a BOM, CJK text and the totals rows', async () => {
   const { device } = await writeQuote();
 
-  await tap('Export CSV');
+  await tapControl('Export CSV');
 
   expect(device.sharedFiles[0].text.split('\r\n')).toEqual([
     '\uFEFF"Number","Client","Description","Qty","Unit price","Line total"',
@@ -122,7 +122,7 @@ test('check 9: Export CSV shares UTF-8 with a BOM, CJK text and the totals rows'
 
 test('check 10: a restore brings back deleted items, their images and the quotes', async () => {
   const { device, storage, backupUri, originalData } = await createBackup();
-  await tapEach(['Select', 'Select all', 'Delete', 'Delete']);
+  await tapControls(['Select', 'Select all', 'Delete', 'Delete']);
   await screen.findByText('No items yet');
 
   await restoreBackup(device, backupUri);

@@ -6,8 +6,8 @@ import {
   pressAndroidBack,
   renderApp,
   restartApp,
-  tap,
-  tapEach,
+  tapControl,
+  tapControls,
 } from '../support/appDriver';
 
 const MENU = 'Copy, paste or use as price';
@@ -21,7 +21,7 @@ async function openBigCalc() {
 test('shows a grouped live result under the expression', async () => {
   await openBigCalc();
 
-  await tapEach(['9', '9', '9', 'Multiply', '9']);
+  await tapControls(['9', '9', '9', 'Multiply', '9']);
 
   expect(screen.getByLabelText('Result 8,991')).toBeOnTheScreen();
 });
@@ -29,7 +29,7 @@ test('shows a grouped live result under the expression', async () => {
 test('RAD changes the angle unit', async () => {
   await openBigCalc();
 
-  await tapEach(['Scientific', 'DEG', 'Cosine', 'Pi']);
+  await tapControls(['Scientific', 'DEG', 'Cosine', 'Pi']);
 
   expect(screen.getByLabelText('Result −1')).toBeOnTheScreen();
 });
@@ -37,7 +37,7 @@ test('RAD changes the angle unit', async () => {
 test('INV switches to the inverse functions', async () => {
   await openBigCalc();
 
-  await tapEach(['Scientific', 'Inverse functions', 'Inverse tangent', '1']);
+  await tapControls(['Scientific', 'Inverse functions', 'Inverse tangent', '1']);
 
   expect(screen.getByLabelText('Result 45')).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ test('INV switches to the inverse functions', async () => {
 test('copies the result without grouping', async () => {
   const { device } = await openBigCalc();
 
-  await tapEach(['9', '9', '9', 'Multiply', '9', 'Equals', MENU, 'Copy result']);
+  await tapControls(['9', '9', '9', 'Multiply', '9', 'Equals', MENU, 'Copy result']);
 
   expect(device.clipboardText).toBe('8991');
 });
@@ -54,7 +54,7 @@ test('pastes a number as the next operand', async () => {
   const { device } = await openBigCalc();
   device.clipboardText = 'NT$1,200';
 
-  await tapEach(['2', 'Multiply', MENU, 'Paste a number']);
+  await tapControls(['2', 'Multiply', MENU, 'Paste a number']);
 
   expect(screen.getByLabelText('Result 2,400')).toBeOnTheScreen();
 });
@@ -62,36 +62,36 @@ test('pastes a number as the next operand', async () => {
 test('sends the result to the Calculator’s price field', async () => {
   await openBigCalc();
 
-  await tapEach(['7', 'Divide', '2', 'Equals', MENU, 'Use as the Calculator’s price']);
+  await tapControls(['7', 'Divide', '2', 'Equals', MENU, 'Use as the Calculator’s price']);
 
   expect(getField('Price')).toHaveDisplayValue('3.5');
 });
 
 test('keeps the history across a restart, grouped by day', async () => {
   const { services, device } = await openBigCalc();
-  await tapEach(['2', 'Minus', '5', 'Equals']);
+  await tapControls(['2', 'Minus', '5', 'Equals']);
   device.now = new Date(2027, 0, 11);
 
   await restartApp(services);
 
   await openTab('Big Calc');
-  await tap('History');
+  await tapControl('History');
   expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '2−5 = −3' })).toBeOnTheScreen();
 });
 
 test('clears the history after confirmation', async () => {
   await openBigCalc();
-  await tapEach(['1', 'Plus', '1', 'Equals', 'History']);
+  await tapControls(['1', 'Plus', '1', 'Equals', 'History']);
 
-  await tapEach(['Clear history', 'Clear history']);
+  await tapControls(['Clear history', 'Clear history']);
 
   expect(await screen.findByText('No calculations yet')).toBeOnTheScreen();
 });
 
 test('Android back closes the history and stays on the tab', async () => {
   await openBigCalc();
-  await tap('History');
+  await tapControl('History');
 
   await pressAndroidBack();
 

@@ -10,8 +10,8 @@ import {
   renderApp,
   restartApp,
   runAndSettle,
-  tap,
-  tapEach,
+  tapControl,
+  tapControls,
   typeText,
 } from '../support/appDriver';
 import { readStoredData } from '../support/builders';
@@ -46,7 +46,7 @@ describe('result', () => {
   test('carries over when the mode changes', async () => {
     await renderFilledCalculator();
 
-    await tap('Reverse', 'radio');
+    await tapControl('Reverse', 'radio');
 
     expect(getField('Total')).toHaveDisplayValue('807.53');
   });
@@ -54,14 +54,14 @@ describe('result', () => {
   test('is copied with its currency', async () => {
     const { device } = await renderFilledCalculator();
 
-    await tap('Copy result');
+    await tapControl('Copy result');
 
     expect(device.clipboardText).toBe('NT$807.53');
   });
 
   test('says when a total is too low', async () => {
     await renderFilledCalculator();
-    await tap('Reverse', 'radio');
+    await tapControl('Reverse', 'radio');
 
     await fillFields({ Total: '20' });
 
@@ -70,7 +70,7 @@ describe('result', () => {
 
   test('shows the forward total of the rounded reverse price', async () => {
     await renderFilledCalculator();
-    await tap('Reverse', 'radio');
+    await tapControl('Reverse', 'radio');
 
     await fillFields({ Total: '810.39' });
 
@@ -101,7 +101,7 @@ describe('currencies', () => {
   test('swapping asks for the rate of the new pair', async () => {
     await renderFilledCalculator();
 
-    await tap('Swap currencies');
+    await tapControl('Swap currencies');
 
     expect(getField('Rate from TWD to USD')).toHaveDisplayValue('');
   });
@@ -109,7 +109,7 @@ describe('currencies', () => {
   test('returning to a pair loads its stored rate', async () => {
     await renderFilledCalculator();
 
-    await tapEach(['Swap currencies', 'Swap currencies']);
+    await tapControls(['Swap currencies', 'Swap currencies']);
 
     expect(getField(USD_RATE)).toHaveDisplayValue('32');
   });
@@ -133,11 +133,11 @@ describe('currencies', () => {
 
   test('the picker finds a currency by name and then lists it first', async () => {
     await renderApp();
-    await tap(/^From,/);
+    await tapControl(/^From,/);
     await typeText('Search currencies', 'baht');
-    await tap(/^THB,/, 'radio');
+    await tapControl(/^THB,/, 'radio');
 
-    await tap(/^To,/);
+    await tapControl(/^To,/);
 
     expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(/^THB,/);
   });
@@ -152,7 +152,7 @@ describe('rate', () => {
 
   test('becomes outdated after 24 hours with the app open', async () => {
     const { device } = await renderApp();
-    await tap('Update rate');
+    await tapControl('Update rate');
 
     device.now = new Date(2027, 0, 11, 9, 42);
     await changeAppState('active');
@@ -164,7 +164,7 @@ describe('rate', () => {
     const { services } = await renderFilledCalculator();
     services.rateSource.mode = 'refuse';
 
-    await tap('Update rate');
+    await tapControl('Update rate');
 
     expect(await screen.findByText(/Couldn’t get this rate/)).toBeOnTheScreen();
     expect(getField(USD_RATE)).toHaveDisplayValue('32');
@@ -175,7 +175,7 @@ describe('rate', () => {
     const response = await services.rateSource.fetchRate('USD', 'TWD');
     let resolveResponse;
     services.rateSource.fetchRate = () => new Promise((resolve) => (resolveResponse = resolve));
-    await tapEach(['Update rate', 'Swap currencies']);
+    await tapControls(['Update rate', 'Swap currencies']);
 
     await runAndSettle(() => resolveResponse(response));
 
@@ -186,9 +186,9 @@ describe('rate', () => {
 
 describe('Save as item', () => {
   async function saveAsItem(storage) {
-    await tap('Save as item');
+    await tapControl('Save as item');
     await fillFields({ Name: 'Tea tin' });
-    await tap('Save item');
+    await tapControl('Save item');
     return (await readStoredData(storage)).items;
   }
 
@@ -209,7 +209,7 @@ describe('Save as item', () => {
 
   test('stores the reverse price in the source currency', async () => {
     const { storage } = await renderFilledCalculator();
-    await tap('Reverse', 'radio');
+    await tapControl('Reverse', 'radio');
 
     expect(await saveAsItem(storage)).toMatchObject([
       { price: '10', currency: 'USD', includedTaxPct: null },
@@ -229,7 +229,7 @@ describe('Save as item', () => {
 
   test('asks before Android back discards typed text', async () => {
     await renderFilledCalculator();
-    await tap('Save as item');
+    await tapControl('Save as item');
     await fillFields({ Name: 'Tea tin' });
 
     await pressAndroidBack();

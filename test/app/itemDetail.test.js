@@ -6,8 +6,8 @@ import {
   getField,
   openTab,
   renderApp,
-  tap,
-  tapEach,
+  tapControl,
+  tapControls,
 } from '../support/appDriver';
 import { readStoredData, storeItems } from '../support/builders';
 import { writePickedPhoto } from '../support/fakeServices';
@@ -21,19 +21,19 @@ async function openItem(fields) {
       ]),
   });
   await openTab('Items');
-  await tap('Tea, New');
+  await tapControl('Tea, New');
   return { ...app, readItem: async () => (await readStoredData(app.storage)).items[0] };
 }
 
 test('saves every field, including a tag that was typed but not confirmed', async () => {
   const { readItem } = await openItem();
   await fillFields({ Name: 'Matcha', Price: '１２．５', Quantity: '3', Note: 'Fragile' });
-  await tap('Add tag Gift');
+  await tapControl('Add tag Gift');
   await fillFields({ 'Add tags, separated by commas': 'Green' });
-  await tap(/^Status,/);
-  await tap('Ordered', 'radio');
+  await tapControl(/^Status,/);
+  await tapControl('Ordered', 'radio');
 
-  await tap('Save');
+  await tapControl('Save');
 
   expect(await readItem()).toMatchObject({
     name: 'Matcha',
@@ -49,7 +49,7 @@ test('shows the change in the grid after a save', async () => {
   await openItem();
   await fillFields({ Name: 'Matcha' });
 
-  await tap('Save');
+  await tapControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Matcha, New' })).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test('refuses a fractional quantity', async () => {
   await openItem();
   await fillFields({ Quantity: '1.5' });
 
-  await tap('Save');
+  await tapControl('Save');
 
   expect(screen.getByText('Enter a whole number.')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test('refuses a name of 201 characters and keeps the text', async () => {
   await openItem();
   await fillFields({ Name: 'x'.repeat(201) });
 
-  await tap('Save');
+  await tapControl('Save');
 
   expect(screen.getByText('Use 200 characters or fewer.')).toBeOnTheScreen();
   expect(getField('Name')).toHaveDisplayValue('x'.repeat(201));
@@ -76,7 +76,7 @@ test('refuses a name of 201 characters and keeps the text', async () => {
 test('clears the included tax', async () => {
   const { readItem } = await openItem({ price: '105', includedTaxPct: '5' });
 
-  await tapEach(['Remove incl. 5% tax', 'Save']);
+  await tapControls(['Remove incl. 5% tax', 'Save']);
 
   expect(await readItem()).toMatchObject({ price: '105', includedTaxPct: null });
 });
@@ -84,10 +84,10 @@ test('clears the included tax', async () => {
 test('keeps an added photo across a background save and a later Save', async () => {
   const { services, device, readItem } = await openItem();
   device.pickedPhotoUris = [writePickedPhoto(services, 'added')];
-  await tapEach(['Add photo', 'Choose from library']);
+  await tapControls(['Add photo', 'Choose from library']);
 
   await changeAppState('background');
-  await tap('Save');
+  await tapControl('Save');
 
   expect(JSON.parse((await readItem()).imagePath).label).toBe('added');
 });
@@ -95,7 +95,7 @@ test('keeps an added photo across a background save and a later Save', async () 
 test('deletes the item after confirmation', async () => {
   const { readItem } = await openItem();
 
-  await tapEach(['Delete item', 'Delete']);
+  await tapControls(['Delete item', 'Delete']);
 
   expect((await readItem()).name).toBe('Cup');
 });

@@ -8,8 +8,8 @@ import {
   getField,
   openTab,
   renderApp,
-  tap,
-  tapEach,
+  tapControl,
+  tapControls,
   typeText,
 } from '../support/appDriver';
 import { readStoredData, storeItems } from '../support/builders';
@@ -54,8 +54,8 @@ describe('filters', () => {
   ])('the %s chip filters the cards', async (chipName, optionName, expectedName) => {
     await renderItems(ITEMS);
 
-    await tap(chipName);
-    await tap(optionName, 'radio');
+    await tapControl(chipName);
+    await tapControl(optionName, 'radio');
 
     expect(listCardNames()).toEqual([expectedName]);
   });
@@ -64,7 +64,7 @@ describe('filters', () => {
     await renderItems(ITEMS);
     await typeText('Search items', 'nothing');
 
-    await tap('Show all');
+    await tapControl('Show all');
 
     expect(listCardNames()).toHaveLength(3);
   });
@@ -72,7 +72,7 @@ describe('filters', () => {
   test('Copy gives a total per currency and the priced count', async () => {
     const { device } = await renderItems(ITEMS);
 
-    await tap('Copy');
+    await tapControl('Copy');
 
     expect(device.clipboardText).toBe('Total: ¥1,980\nTotal: NT$109.00\npriced 3 / 3');
   });
@@ -84,7 +84,7 @@ describe('filters', () => {
     const { device } = await renderItems(ITEMS);
     await typeText('Search items', 'cup');
 
-    await tapEach(['Export list', optionName]);
+    await tapControls(['Export list', optionName]);
 
     const [{ name, text }] = device.sharedFiles;
     expect([name, text.match(/Tea|Cup|Pot/g)]).toEqual([expectedFileName, ['Cup']]);
@@ -98,7 +98,7 @@ test('retries a failed load', async () => {
   await openTab('Items');
   failure.sqlFragment = null;
 
-  await tap('Try again');
+  await tapControl('Try again');
 
   expect(listCardNames()).toEqual(['Tea']);
 });
@@ -108,7 +108,7 @@ describe('price entry', () => {
     const { storage } = await renderItems(UNPRICED_ITEMS);
     await typeText('Price of A in TWD', '1,200');
 
-    await tap('Next');
+    await tapControl('Next');
 
     expect(await listStoredPrices(storage)).toEqual(['1200', '5', null]);
     expect(getField('Price of A in TWD')).toHaveDisplayValue('1,200.00');
@@ -119,7 +119,7 @@ describe('price entry', () => {
     await renderItems([{ name: 'A' }]);
     await typeText('Price of A in TWD', '1');
 
-    await tap('Next');
+    await tapControl('Next');
 
     expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
   });
@@ -164,10 +164,10 @@ describe('price entry', () => {
 
   test('under the Unpriced filter, a priced card stays until the entry ends', async () => {
     await renderItems(UNPRICED_ITEMS);
-    await tap('Unpriced');
+    await tapControl('Unpriced');
     await typeText('Price of A in TWD', '1');
 
-    await tap('Next');
+    await tapControl('Next');
     const namesDuringEntry = listCardNames();
     await blurField('Price of C in TWD');
 

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pickCurrency, renderApp, runAndSettle, tap, tapEach } from '../support/appDriver';
+import {
+  openTab,
+  pickCurrency,
+  renderApp,
+  runAndSettle,
+  tapControl,
+  tapControls,
+} from '../support/appDriver';
 import { readStoredData } from '../support/builders';
 import { writeCorruptPhoto, writePickedPhoto } from '../support/fakeServices';
 
@@ -29,7 +36,7 @@ test('shows finished cards and counted progress while the import runs', async ()
   const { services, device } = await renderEmptyItems(3);
   pauseAtPhoto(services, device.pickedPhotoUris[1]);
 
-  await tap('Add photos');
+  await tapControl('Add photos');
 
   expect(await screen.findByText('Adding photos: 1 of 3')).toBeOnTheScreen();
   expect(screen.getByText('Item 1')).toBeOnTheScreen();
@@ -38,7 +45,7 @@ test('shows finished cards and counted progress while the import runs', async ()
 test('Cancel stops after the current photo', async () => {
   const { services, device } = await renderEmptyItems(3);
   const resumeImport = pauseAtPhoto(services, device.pickedPhotoUris[1]);
-  await tapEach(['Add photos', 'Cancel']);
+  await tapControls(['Add photos', 'Cancel']);
 
   await runAndSettle(resumeImport);
 
@@ -49,18 +56,18 @@ test('reports the count of skipped files', async () => {
   const { services, device } = await renderEmptyItems(1);
   device.pickedPhotoUris.push(writeCorruptPhoto(services));
 
-  await tap('Add photos');
+  await tapControl('Add photos');
 
   expect(await screen.findByText('1 photo added · 1 skipped')).toBeOnTheScreen();
 });
 
 test('changes the currency of the whole import, and the next import uses it', async () => {
   const { services, device, storage } = await renderEmptyItems(2);
-  await tap('Add photos');
+  await tapControl('Add photos');
 
   await pickCurrency('Prices in TWD', 'JPY');
   device.pickedPhotoUris = [writePickedPhoto(services)];
-  await tap('Take photo');
+  await tapControl('Take photo');
 
   await screen.findByText('1 photo added');
   expect((await readStoredData(storage)).items.map((item) => item.currency)).toEqual([
@@ -77,7 +84,7 @@ test('a denied camera permission leads to the system settings', async () => {
     openSystemSettings: jest.fn(),
   });
 
-  await tapEach(['Take photo', 'Open settings']);
+  await tapControls(['Take photo', 'Open settings']);
 
   expect(services.photoPicker.openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -86,7 +93,7 @@ test('a denied library permission still offers the system picker', async () => {
   const { services } = await renderEmptyItems(1);
   services.photoPicker.isLibraryDenied = async () => true;
 
-  await tapEach(['Add photos', 'Choose photos']);
+  await tapControls(['Add photos', 'Choose photos']);
 
   expect(await screen.findByText('1 photo added')).toBeOnTheScreen();
 });

@@ -10,8 +10,8 @@ import {
   pressAndroidBack,
   renderApp,
   runAndSettle,
-  tap,
-  tapEach,
+  tapControl,
+  tapControls,
   typeText,
 } from '../support/appDriver';
 import { buildQuote, readStoredData, storeItems } from '../support/builders';
@@ -35,7 +35,7 @@ async function renderItems(items, quote) {
 
 async function renderSelection(items, quote) {
   const { storage } = await renderItems(items, quote);
-  await tapEach(['Select', 'Select all']);
+  await tapControls(['Select', 'Select all']);
   return () => readStoredData(storage);
 }
 
@@ -61,7 +61,7 @@ test('Select all takes every match, including those not loaded', async () => {
   await renderItems([...Array(150).fill({ name: 'Tea' }), { name: 'Cup' }]);
   await typeText('Search items', 'tea');
 
-  await tapEach(['Select', 'Select all']);
+  await tapControls(['Select', 'Select all']);
 
   expect(screen.getByText('150 selected')).toBeOnTheScreen();
 });
@@ -70,8 +70,8 @@ describe('batch actions', () => {
   test('set the status', async () => {
     const readData = await renderSelection([{}, {}]);
 
-    await tap('Set status');
-    await tap('Arrived');
+    await tapControl('Set status');
+    await tapControl('Arrived');
 
     expect((await readData()).items).toMatchObject([{ status: 'arrived' }, { status: 'arrived' }]);
   });
@@ -79,9 +79,9 @@ describe('batch actions', () => {
   test('add a tag once to each item', async () => {
     const readData = await renderSelection([{ tags: ['gift'] }, {}]);
 
-    await tapEach(['Tags', 'Add tag']);
+    await tapControls(['Tags', 'Add tag']);
     await fillFields({ 'Add tags, separated by commas': 'Gift' });
-    await tap('Add');
+    await tapControl('Add');
 
     expect((await readData()).items).toMatchObject([{ tags: ['gift'] }, { tags: ['Gift'] }]);
   });
@@ -89,8 +89,8 @@ describe('batch actions', () => {
   test('remove a tag', async () => {
     const readData = await renderSelection([{ tags: ['Gift', 'Tea'] }]);
 
-    await tapEach(['Tags', 'Remove tag']);
-    await tap(/^Gift/, 'radio');
+    await tapControls(['Tags', 'Remove tag']);
+    await tapControl(/^Gift/, 'radio');
 
     expect((await readData()).items).toMatchObject([{ tags: ['Tea'] }]);
   });
@@ -106,7 +106,7 @@ describe('batch actions', () => {
   test('delete nothing when the confirmation is cancelled', async () => {
     const readData = await renderSelection([{}]);
 
-    await tapEach(['Delete', 'Cancel']);
+    await tapControls(['Delete', 'Cancel']);
 
     expect((await readData()).items).toHaveLength(1);
   });
@@ -115,11 +115,11 @@ describe('batch actions', () => {
 describe('into quotes', () => {
   test('the pricing sheet turns yen prices into a quote of 4,389.00 with a profit of 380.20', async () => {
     await renderSelection(YEN_ITEMS);
-    await tap('New quote');
+    await tapControl('New quote');
     await fillFields({ 'Rate from JPY to TWD': '0.21', Markup: '10', Shipping: '150', Tax: '5' });
-    await tap('10', 'radio');
+    await tapControl('10', 'radio');
 
-    await tap('Create quote');
+    await tapControl('Create quote');
 
     expect(await screen.findByLabelText('Your profit NT$380.20')).toBeOnTheScreen();
     expect(screen.getByText('NT$4,389.00')).toBeOnTheScreen();
@@ -127,7 +127,7 @@ describe('into quotes', () => {
 
   test('the pricing sheet needs a rate for each source currency', async () => {
     await renderSelection([...YEN_ITEMS, { price: '1', currency: 'EUR' }]);
-    await tap('New quote');
+    await tapControl('New quote');
 
     await fillFields({ 'Rate from JPY to TWD': '0.21' });
 
@@ -137,11 +137,11 @@ describe('into quotes', () => {
 
   test('"Price with markup…" can change the currency of the quote', async () => {
     const readData = await renderSelection([{ price: '100' }]);
-    await tap('Price with markup…');
+    await tapControl('Price with markup…');
 
     await pickCurrency(/^Quote currency/, 'JPY');
     await fillFields({ 'Rate from TWD to JPY': '5' });
-    await tap('Create quote');
+    await tapControl('Create quote');
 
     expect((await readData()).quotes).toMatchObject([
       { currency: 'JPY', lines: [{ unitPrice: '500' }] },
@@ -154,9 +154,9 @@ describe('into quotes', () => {
       buildQuote({ taxRate: '8', lines: [{ unitPrice: '1' }] }),
     );
 
-    await tapEach(['Add to quote', /Q2027-0001/]);
+    await tapControls(['Add to quote', /Q2027-0001/]);
     await fillFields({ 'Rate from JPY to TWD': '0.2' });
-    await tap('Add to quote');
+    await tapControl('Add to quote');
 
     expect((await readData()).quotes).toMatchObject([
       { taxRate: '8', lines: [{ unitPrice: '1' }, { unitPrice: '396' }] },
@@ -166,7 +166,7 @@ describe('into quotes', () => {
   test('a price that includes tax is not taxed twice, and a toast says so', async () => {
     await renderSelection([{ price: '403.77', includedTaxPct: '5' }]);
 
-    await tap('New quote');
+    await tapControl('New quote');
 
     expect(await screen.findByText('NT$403.77')).toBeOnTheScreen();
     expect(screen.getByText(/isn’t charged twice/)).toBeOnTheScreen();
@@ -175,7 +175,7 @@ describe('into quotes', () => {
   test('more than 1,000 items are refused with the limit', async () => {
     const readData = await renderSelection(Array(1001).fill({}));
 
-    await tap('New quote');
+    await tapControl('New quote');
 
     expect(await screen.findByText('A quote can have at most 1000 lines.')).toBeOnTheScreen();
     expect((await readData()).quotes).toEqual([]);

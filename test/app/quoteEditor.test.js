@@ -14,8 +14,8 @@ import {
   renderApp,
   restartApp,
   runAndSettle,
-  tap,
-  tapEach,
+  tapControl,
+  tapControls,
   typeText,
 } from '../support/appDriver';
 import { buildQuote, readStoredData, storeItems } from '../support/builders';
@@ -35,12 +35,12 @@ async function openQuote(fields, { items = [], services } = {}) {
     },
   });
   await openTab('Quotes');
-  await tap(/Q2027-0001/);
+  await tapControl(/Q2027-0001/);
   return { ...app, readQuotes: async () => (await readStoredData(app.storage)).quotes };
 }
 
 async function saveAndReadLines(readQuotes) {
-  await tap('Save');
+  await tapControl('Save');
   return (await readQuotes())[0].lines;
 }
 
@@ -51,9 +51,9 @@ function pickDate(date) {
 test('a quote of typed lines survives a restart', async () => {
   const { services } = await renderApp();
   await openTab('Quotes');
-  await tap('New quote');
+  await tapControl('New quote');
   await addQuoteLine('Tea', '33.33', '1.5');
-  await tap('Save');
+  await tapControl('Save');
 
   await restartApp(services);
 
@@ -66,10 +66,10 @@ describe('lines', () => {
     const { readQuotes } = await openQuote({
       lines: [{ unitPrice: '100', unitCost: '33.333333333333' }],
     });
-    await tap(/^Tea,/);
+    await tapControl(/^Tea,/);
     await fillFields({ Quantity: '3' });
 
-    await tap('Done');
+    await tapControl('Done');
 
     expect(screen.getByText('NT$300.00')).toBeOnTheScreen();
     expect(await saveAndReadLines(readQuotes)).toMatchObject([{ unitCost: '33.333333333333' }]);
@@ -78,7 +78,7 @@ describe('lines', () => {
   test('Remove deletes the line', async () => {
     const { readQuotes } = await openQuote();
 
-    await tapEach([/^First,/, 'Remove']);
+    await tapControls([/^First,/, 'Remove']);
 
     expect(await saveAndReadLines(readQuotes)).toMatchObject([{ description: 'Second' }]);
   });
@@ -86,7 +86,7 @@ describe('lines', () => {
   test('Move down in the sheet reorders the lines', async () => {
     const { readQuotes } = await openQuote();
 
-    await tapEach([/^First,/, 'Move down', 'Done']);
+    await tapControls([/^First,/, 'Move down', 'Done']);
 
     expect(await saveAndReadLines(readQuotes)).toMatchObject([
       { description: 'Second' },
@@ -114,9 +114,9 @@ describe('lines', () => {
       { items: [{ name: 'Cup', price: '7', quantity: 2 }] },
     );
 
-    await tap('From items');
-    await tap(/^Cup/, 'checkbox');
-    await tap('Add');
+    await tapControl('From items');
+    await tapControl(/^Cup/, 'checkbox');
+    await tapControl('Add');
 
     expect(await saveAndReadLines(readQuotes)).toMatchObject([
       { description: 'Cup', quantity: '2', unitPrice: '7' },
@@ -127,7 +127,7 @@ describe('lines', () => {
     const { services, device, readQuotes } = await openQuote({ lines: [] });
     device.pickedPhotoUris = [writePickedPhoto(services, 'shelf')];
 
-    await tap('From photos');
+    await tapControl('From photos');
 
     await screen.findByText('No price');
     expect(await saveAndReadLines(readQuotes)).toMatchObject([
@@ -147,7 +147,7 @@ describe('lines', () => {
 describe('fields', () => {
   test('an amount discount is capped at the subtotal', async () => {
     await openQuote();
-    await tap('Amount off', 'radio');
+    await tapControl('Amount off', 'radio');
 
     await fillFields({ Discount: '500' });
 
@@ -156,10 +156,10 @@ describe('fields', () => {
 
   test('an issue date after the validity date is an error', async () => {
     await openQuote();
-    await tap(/^Issued,/);
+    await tapControl(/^Issued,/);
 
     await pickDate(new Date(2027, 1, 1));
-    await tap('Done');
+    await tapControl('Done');
 
     expect(screen.getByText('This can’t be before the issue date.')).toBeOnTheScreen();
   });
@@ -167,7 +167,7 @@ describe('fields', () => {
   test('the system date dialog sets the local day', async () => {
     const services = createFakeServices({ datePicker: { isDialog: true, Picker: 'DatePicker' } });
     await openQuote({}, { services });
-    await tap(/^Valid until,/);
+    await tapControl(/^Valid until,/);
 
     await pickDate(new Date(2027, 1, 1, 0, 30));
 
@@ -176,10 +176,10 @@ describe('fields', () => {
 
   test('the number of a new quote follows the year of its issue date', async () => {
     await openQuote();
-    await tapEach(['Back', 'New quote', /^Issued,/]);
+    await tapControls(['Back', 'New quote', /^Issued,/]);
 
     await pickDate(new Date(2026, 11, 31));
-    await tap('Done');
+    await tapControl('Done');
 
     expect(getField('Number')).toHaveDisplayValue('Q2026-0001');
   });
@@ -192,17 +192,17 @@ describe('fields', () => {
     await pickCurrency(/^Currency,/, 'JPY');
     await fillFields({ 'Rate from TWD to JPY': '5' });
 
-    await tap(choiceName);
+    await tapControl(choiceName);
 
     expect(screen.getByText(expectedTotal)).toBeOnTheScreen();
   });
 
   test('a client suggestion fills in the address and terms', async () => {
     await openQuote({ clientAddress: 'Main Street\nTaipei', paymentTerms: 'Cash' });
-    await tapEach(['Back', 'New quote']);
+    await tapControls(['Back', 'New quote']);
     await typeText('Client', 'map');
 
-    await tap('Use client Maple Books');
+    await tapControl('Use client Maple Books');
 
     expect(getField('Client address')).toHaveDisplayValue('Main Street\nTaipei');
     expect(getField('Payment terms')).toHaveDisplayValue('Cash');
@@ -218,7 +218,7 @@ describe('unsaved changes', () => {
     await fillFields({ Client: 'Changed' });
 
     await pressAndroidBack();
-    await tap(choiceName);
+    await tapControl(choiceName);
 
     expect(await screen.findByLabelText(new RegExp(`^${expectedClient}, Q2027`))).toBeOnTheScreen();
   });
@@ -244,7 +244,7 @@ describe('unsaved changes', () => {
   test('a deleted quote is not written back from the background', async () => {
     const { readQuotes } = await openQuote();
     await fillFields({ Client: 'Changed' });
-    await tapEach(['More actions', 'Delete', 'Delete']);
+    await tapControls(['More actions', 'Delete', 'Delete']);
 
     await changeAppState('background');
 
@@ -257,7 +257,7 @@ describe('unsaved changes', () => {
     await fillFields({ Client: 'Changed' });
     failure.sqlFragment = 'INSERT INTO QuoteLine';
 
-    await tapEach(['Back', 'Save']);
+    await tapControls(['Back', 'Save']);
 
     expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(getField('Client')).toHaveDisplayValue('Changed');
@@ -268,7 +268,7 @@ describe('actions', () => {
   test('Duplicate opens the copy', async () => {
     await openQuote();
 
-    await tapEach(['More actions', 'Duplicate']);
+    await tapControls(['More actions', 'Duplicate']);
 
     expect(await screen.findByRole('heading', { name: 'Q2027-0002' })).toBeOnTheScreen();
   });
@@ -277,7 +277,7 @@ describe('actions', () => {
     const { readQuotes } = await openQuote();
     await typeText('Project', 'Osaka');
 
-    await tap('Export CSV');
+    await tapControl('Export CSV');
 
     expect((await readQuotes())[0].project).toBe('Osaka');
   });
@@ -294,7 +294,7 @@ describe('actions', () => {
   test('an export asks before sending an unpriced line', async () => {
     const { device } = await openQuote({ lines: [{ unitPrice: null }] });
 
-    await tap('Export PDF');
+    await tapControl('Export PDF');
 
     expect(screen.getByText('1 line has no price')).toBeOnTheScreen();
     expect(device.sharedFiles).toEqual([]);
@@ -304,7 +304,7 @@ describe('actions', () => {
     const lines = Array(501).fill({ unitPrice: '1', thumbPath: 'photo.jpeg' });
     const { device } = await openQuote({ lines });
 
-    await tapEach(['Export PDF', 'Export without photos']);
+    await tapControls(['Export PDF', 'Export without photos']);
 
     expect(device.sharedFiles).toMatchObject([{ name: 'Q2027-0001.pdf' }]);
   });
@@ -312,7 +312,7 @@ describe('actions', () => {
   test('a draft can be marked as sent after an export', async () => {
     const { readQuotes } = await openQuote();
 
-    await tapEach(['Export PDF', 'Mark as sent']);
+    await tapControls(['Export PDF', 'Mark as sent']);
 
     expect((await readQuotes())[0].status).toBe('sent');
   });
@@ -320,7 +320,7 @@ describe('actions', () => {
   test('Copy as text puts the quote on the clipboard', async () => {
     const { device } = await openQuote();
 
-    await tapEach(['More actions', 'Copy as text']);
+    await tapControls(['More actions', 'Copy as text']);
 
     expect(device.clipboardText).toMatch(/^Quote Q2027-0001[^]*Total: NT\$150.00/);
   });

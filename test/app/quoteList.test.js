@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { saveQuote } from '@/operations/quotes';
 
-import { changeAppState, openTab, renderApp, tap, typeText } from '../support/appDriver';
+import { changeAppState, openTab, renderApp, tapControl, typeText } from '../support/appDriver';
 import { buildQuote } from '../support/builders';
 
 const QUOTES = [
@@ -69,7 +69,7 @@ test('marks a quote as expired when midnight passes with the app open', async ()
 test('filters by status', async () => {
   await renderQuotes();
 
-  await tap('Accepted');
+  await tapControl('Accepted');
 
   expect(screen.getAllByText(/Harbour|Studio/)).toHaveLength(1);
 });
@@ -78,7 +78,7 @@ test('exports only the quotes that match the search', async () => {
   const { device } = await renderQuotes();
   await typeText('Search quotes', 'cafe');
 
-  await tap('Export list as CSV');
+  await tapControl('Export list as CSV');
 
   expect(device.sharedFiles[0].text.match(/Harbour|Studio/g)).toEqual(['Harbour']);
 });

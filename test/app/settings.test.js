@@ -9,8 +9,8 @@ import {
   pickCurrency,
   renderApp,
   restartApp,
-  tap,
-  tapEach,
+  tapControl,
+  tapControls,
 } from '../support/appDriver';
 import { buildQuote } from '../support/builders';
 import { createFakeServices, writeCorruptPhoto, writePickedPhoto } from '../support/fakeServices';
@@ -18,14 +18,14 @@ import { createTemporaryDirectoryUri, listFilePaths } from '../support/nodeFileS
 
 async function openSettings(options) {
   const app = await renderApp(options);
-  await tap('Settings');
+  await tapControl('Settings');
   return app;
 }
 
 async function changeSetting(label, text) {
-  await tap(new RegExp(`^${label},`));
+  await tapControl(new RegExp(`^${label},`));
   await fillFields({ [label]: text });
-  await tap('Save');
+  await tapControl('Save');
 }
 
 describe('defaults', () => {
@@ -34,7 +34,7 @@ describe('defaults', () => {
 
     await changeSetting('Markup', '12.5%');
 
-    await tap('Back');
+    await tapControl('Back');
     expect(getField('Markup')).toHaveDisplayValue('12.5');
   });
 
@@ -61,9 +61,9 @@ describe('defaults', () => {
     device.pickedPhotoUris = [writePickedPhoto(services)];
 
     await changeSetting('Business header', 'Tokyo Picks');
-    await tapEach([/^Logo/, 'Back']);
+    await tapControls([/^Logo/, 'Back']);
     await openTab('Quotes');
-    await tapEach([/Q2027-0001/, 'Export PDF']);
+    await tapControls([/Q2027-0001/, 'Export PDF']);
 
     expect(device.sharedFiles[0].text).toMatch(/class="logo"[^]*Tokyo Picks/);
   });
@@ -81,8 +81,8 @@ describe('language', () => {
 
   test('an override applies at once and survives a restart', async () => {
     const { services } = await openSettings();
-    await tap(/^Language/);
-    await tap('繁體中文', 'radio');
+    await tapControl(/^Language/);
+    await tapControl('繁體中文', 'radio');
     await screen.findByRole('heading', { name: '設定' });
 
     await restartApp(services);
@@ -94,9 +94,9 @@ describe('language', () => {
 test('the dark override applies the dark theme', async () => {
   const { services } = await openSettings();
   services.appWindow.applyTheme = jest.fn();
-  await tap(/^Appearance/);
+  await tapControl(/^Appearance/);
 
-  await tap('Dark', 'radio');
+  await tapControl('Dark', 'radio');
 
   expect(services.appWindow.applyTheme).toHaveBeenCalledWith('dark', '#0F1511');
 });
@@ -106,7 +106,7 @@ describe('backup', () => {
     const { device } = await openSettings();
     device.pickedDirectoryUri = createTemporaryDirectoryUri();
 
-    await tapEach([/^Create backup/, 'Save to a folder']);
+    await tapControls([/^Create backup/, 'Save to a folder']);
 
     expect(await screen.findByText('Last saved: Today')).toBeOnTheScreen();
     expect(listFilePaths(device.pickedDirectoryUri)).toEqual([
@@ -117,7 +117,7 @@ describe('backup', () => {
   test('that is only shared sets no date', async () => {
     await openSettings();
 
-    await tapEach([/^Create backup/, 'Share']);
+    await tapControls([/^Create backup/, 'Share']);
 
     expect(screen.getByText('No saved backup yet')).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe('backup', () => {
   test('is offered again when the directory picker is cancelled', async () => {
     await openSettings();
 
-    await tapEach([/^Create backup/, 'Save to a folder']);
+    await tapControls([/^Create backup/, 'Save to a folder']);
 
     expect(await screen.findByText('Your backup is ready')).toBeOnTheScreen();
   });
@@ -134,7 +134,7 @@ describe('backup', () => {
     const { services, device } = await openSettings();
     device.pickedFileUri = writeCorruptPhoto(services);
 
-    await tap('Restore backup');
+    await tapControl('Restore backup');
 
     expect(await screen.findByText('This file isn’t a Tallytag backup.')).toBeOnTheScreen();
   });

@@ -8,8 +8,8 @@ import {
   renderApp,
   restartApp,
   startApp,
-  tap,
-  tapEach,
+  tapControl,
+  tapControls,
 } from '../support/appDriver';
 import { openTestStorage, storeItems } from '../support/builders';
 import { createFakeServices, writePickedPhoto } from '../support/fakeServices';
@@ -24,7 +24,7 @@ async function startWithUnreadableDatabase() {
 test('welcomes a fresh install only once', async () => {
   const services = createFakeServices();
   await startApp(services);
-  await tap('Get started');
+  await tapControl('Get started');
 
   await restartApp(services);
 
@@ -35,7 +35,7 @@ test('shows What’s new after an update, and Details opens the release notes', 
   await renderApp({ settings: { lastSeenVersion: '0.9.0' } });
   await screen.findByText('What’s new in 1.0.0');
 
-  await tap('Details');
+  await tapControl('Details');
 
   expect(await screen.findByText('Version 1.0.0')).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ test('opens the app when a retry of the database succeeds', async () => {
   await startApp(services);
   failure.sqlFragment = null;
 
-  await tap('Try again');
+  await tapControl('Try again');
 
   expect(await screen.findByText('Welcome to Tallytag')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ test('restores a backup from the database error screen', async () => {
   const { device } = await startWithUnreadableDatabase();
   device.pickedFileUri = (await createBackup(originalStorage)).uri;
 
-  await tapEach(['Restore backup', 'Restore']);
+  await tapControls(['Restore backup', 'Restore']);
 
   await openTab('Items');
   expect(await screen.findByText('Recovered')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ test('offers a retry after a render error', async () => {
   await screen.findByText('Something went wrong');
   device.now = validNow;
 
-  await tap('Try again');
+  await tapControl('Try again');
 
   expect(await screen.findByText('Enter a price')).toBeOnTheScreen();
 });

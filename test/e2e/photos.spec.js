@@ -1,8 +1,13 @@
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import { expect } from '@playwright/test';
 
+import { createBackup } from '@/operations/createBackup';
+
 import { test } from './fixtures';
+import { openTestStorage, storeItems } from '../support/builders';
+import { deleteTemporaryDirectories } from '../support/nodeFileStore';
 import { readPdfPages } from '../support/pdfText';
 import { getSamplePhotoPath } from '../support/previewDriver';
 
@@ -38,9 +43,11 @@ async function describeStoredImages() {
 
 async function importFiles(driver, filePaths) {
   await driver.openTab('Items');
-  await driver.chooseFiles(() => driver.tap('Add photos'), filePaths);
+  await driver.chooseFiles(() => driver.tapControl('Add photos'), filePaths);
   await driver.getText('Select these').waitFor({ timeout: 60_000 });
 }
+
+test.afterAll(deleteTemporaryDirectories);
 
 test('real JPEGs are stored upright, within the size limits and without EXIF', async ({
   driver,
@@ -70,22 +77,22 @@ test(`${PHOTO_COUNT} photos become a converted, marked-up PDF in at most ${MAX_T
   driver.tapCount = 0;
 
   await importFiles(driver, Array(PHOTO_COUNT).fill(getSamplePhotoPath('matcha.jpeg')));
-  await driver.tap('Prices in TWD');
-  await driver.tapLabelled('JPY', 'radio');
-  await driver.tap('Price of Item 1 in JPY', 'textbox');
+  await driver.tapControl('Prices in TWD');
+  await driver.tapLabelledControl('JPY', 'radio');
+  await driver.tapControl('Price of Item 1 in JPY', 'textbox');
   // Typing a price and pressing Next is "entering the prices", which is not counted.
   for (let number = 1; number <= PHOTO_COUNT; number += 1) {
     await expect(driver.getField(`Price of Item ${number} in JPY`)).toBeFocused();
     await page.keyboard.type(`${number}000`);
     await driver.getControl('button', 'Next').click();
   }
-  await driver.tap('Select');
-  await driver.tap('Select all');
-  await driver.tap('New quote');
-  await driver.tap('Update rate');
-  await driver.fill('Markup', '10');
-  await driver.tap('Create quote');
-  const { bytes } = await driver.captureDownload(() => driver.tap('Export PDF'));
+  await driver.tapControl('Select');
+  await driver.tapControl('Select all');
+  await driver.tapControl('New quote');
+  await driver.tapControl('Update rate');
+  await driver.fillField('Markup', '10');
+  await driver.tapControl('Create quote');
+  const { bytes } = await driver.captureDownload(() => driver.tapControl('Export PDF'));
 
   // ¥210,000 × 0.21 × 1.1
   expect(readPdfPages(bytes).join()).toMatch(
@@ -100,7 +107,7 @@ test('a half-typed price stays with its item when the card is recycled', async (
 }) => {
   await driver.openFreshInstall();
   await importFiles(driver, Array(50).fill(FIXTURE_PATHS[1]));
-  await driver.fill('Price of Item 1 in TWD', '12');
+  await driver.fillField('Price of Item 1 in TWD', '12');
 
   await page.mouse.wheel(0, 20_000);
   await expect(driver.getField('Price of Item 1 in TWD')).toHaveCount(0);
@@ -110,17 +117,32 @@ test('a half-typed price stays with its item when the card is recycled', async (
   await expect(driver.getText('NT$12.00')).toBeVisible();
 });
 
+test('Next reaches an unpriced card beyond the loaded pages', async ({ driver }) => {
+  const storage = await openTestStorage();
+  await storeItems(storage, [
+    { name: 'First' },
+    ...Array(200).fill({ price: '1' }),
+    { name: 'Last' },
+  ]);
+  await driver.openFreshInstall();
+  await driver.restoreBackup(fileURLToPath((await createBackup(storage)).uri));
+  await driver.openTab('Items');
+  await driver.fillField('Price of First in TWD', '5');
+
+  await driver.tapControl('Next');
+
+  await expect(driver.getField('Price of Last in TWD')).toBeFocused();
+  await expect(driver.getField('Price of Last in TWD')).toBeInViewport();
+});
+
 test('a backup restores photos into a fresh install', async ({ driver, page }) => {
   await driver.openApp('sample=1');
-  await driver.tap('Settings');
-  await driver.tapLabelled('Create backup');
-  const backup = await driver.captureDownload(() => driver.tap('Save to a folder'));
+  await driver.tapControl('Settings');
+  await driver.tapLabelledControl('Create backup');
+  const backup = await driver.captureDownload(() => driver.tapControl('Save to a folder'));
   await driver.openFreshInstall();
 
-  await driver.tap('Settings');
-  await driver.chooseFiles(() => driver.tap('Restore backup'), backup.path);
-  await driver.tap('Replace my data');
-  await driver.getText('Backup restored').waitFor();
+  await driver.restoreBackup(backup.path);
 
   await driver.openTab('Items');
   await expect(driver.getText('priced 6 / 8')).toBeVisible();

@@ -7,7 +7,7 @@ async function openSampleDraft(driver) {
   const { t } = driver;
   await driver.openApp('sample=1');
   await driver.openTab(t('quotes.title'));
-  await driver.tap(new RegExp(`, ${t('statuses.draft')}$`));
+  await driver.tapControl(new RegExp(`, ${t('statuses.draft')}$`));
 }
 
 test('a priced purchase and an exported quote are still there after a restart', async ({
@@ -22,21 +22,21 @@ test('a priced purchase and an exported quote are still there after a restart', 
     Tax: '5',
     'Platform fee': '2',
   };
-  for (const [label, text] of Object.entries(inputs)) await driver.fill(label, text);
-  await driver.tap('Update rate');
+  for (const [label, text] of Object.entries(inputs)) await driver.fillField(label, text);
+  await driver.tapControl('Update rate');
   await driver.openTab('Quotes');
-  await driver.tap('New quote');
-  await driver.fill('Client', '<b>小日子</b>');
+  await driver.tapControl('New quote');
+  await driver.fillField('Client', '<b>小日子</b>');
   for (const [description, unitPrice] of Object.entries({ 抹茶: '100', Cup: '50' })) {
-    await driver.tap('Add line');
-    await driver.fill('Description', description);
-    await driver.fill('Unit price', unitPrice);
-    await driver.tap('Add');
+    await driver.tapControl('Add line');
+    await driver.fillField('Description', description);
+    await driver.fillField('Unit price', unitPrice);
+    await driver.tapControl('Add');
   }
-  await driver.fill('Discount', '10');
-  await driver.fill('Tax', '5');
+  await driver.fillField('Discount', '10');
+  await driver.fillField('Tax', '5');
 
-  const pdf = await driver.captureDownload(() => driver.tap('Export PDF'));
+  const pdf = await driver.captureDownload(() => driver.tapControl('Export PDF'));
   await driver.openApp();
 
   expect(pdf.name).toMatch(/^Q\d{4}-0001\.pdf$/);
@@ -73,7 +73,7 @@ for (const locale of LANGUAGE_LOCALES) {
       const { t } = driver;
       await openSampleDraft(driver);
 
-      const { bytes } = await driver.captureDownload(() => driver.tap(t('export.pdf')));
+      const { bytes } = await driver.captureDownload(() => driver.tapControl(t('export.pdf')));
 
       const [text] = readPdfPages(bytes);
       expect(text).toMatch(
@@ -87,9 +87,9 @@ for (const locale of LANGUAGE_LOCALES) {
       const { t } = driver;
       await openSampleDraft(driver);
 
-      await driver.tap(t('common.more'));
-      await driver.tap(t('quotes.copyAsText'));
-      await driver.tap(t('quotes.markAsSent'));
+      await driver.tapControl(t('common.more'));
+      await driver.tapControl(t('quotes.copyAsText'));
+      await driver.tapControl(t('quotes.markAsSent'));
 
       expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
         t('document.field', { label: t('document.summary.total'), value: 'NT$4,389.00' }),
@@ -100,11 +100,11 @@ for (const locale of LANGUAGE_LOCALES) {
     test('a client suggestion fills in the address', async ({ driver }) => {
       const { t } = driver;
       await openSampleDraft(driver);
-      await driver.tap(t('common.back'));
-      await driver.tap(t('quotes.new'));
+      await driver.tapControl(t('common.back'));
+      await driver.tapControl(t('quotes.new'));
 
-      await driver.fill(t('fields.client'), '小日');
-      await driver.tap(t('quotes.useClient', { client: '小日子選物' }));
+      await driver.fillField(t('fields.client'), '小日');
+      await driver.tapControl(t('quotes.useClient', { client: '小日子選物' }));
 
       await expect(driver.getField(t('fields.clientAddress'))).toHaveValue(
         '台中市西區\n美村路一段',
@@ -116,7 +116,9 @@ for (const locale of LANGUAGE_LOCALES) {
       await driver.openApp('sample=1');
       await driver.openTab(t('quotes.title'));
 
-      const { bytes } = await driver.captureDownload(() => driver.tap(t('export.quoteListCsv')));
+      const { bytes } = await driver.captureDownload(() =>
+        driver.tapControl(t('export.quoteListCsv')),
+      );
 
       const rows = bytes.toString().trim().split('\r\n');
       expect(rows).toHaveLength(6);
@@ -133,9 +135,11 @@ for (const locale of LANGUAGE_LOCALES) {
         const { t } = driver;
         await driver.openApp('sample=1');
         await driver.openTab(t('items.title'));
-        await driver.tap(t('export.list'));
+        await driver.tapControl(t('export.list'));
 
-        const { bytes } = await driver.captureDownload(() => driver.tapLabelled(t(optionKey)));
+        const { bytes } = await driver.captureDownload(() =>
+          driver.tapLabelledControl(t(optionKey)),
+        );
 
         expect(readText(bytes)).toMatch(
           new RegExp(`${t('document.columns.unitPrice')}[^]*小熊玩偶.*3,?300`, 'i'),

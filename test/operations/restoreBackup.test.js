@@ -62,6 +62,7 @@ test.each([
   ['as written', (text) => text],
   ['re-indented', (text) => JSON.stringify(JSON.parse(text), null, '\t')],
   ['with its keys reversed', reverseKeys],
+  ['with time zone offsets', (text) => text.replaceAll('01:41:00.000Z', '09:41:00+08:00')],
   ['with CRLF', (text) => text.replace(/\n/g, '\r\n')],
   ['with a BOM', (text) => `\uFEFF${text}`],
   [

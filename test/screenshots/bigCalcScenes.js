@@ -1,32 +1,32 @@
 // Scenes of Big Calc.
 
 export const BIG_CALC_SCENES = {
-  async bigCalc({ t, openSample, capture, tap, openTab }) {
+  async captureBigCalc({ t, openSampleApp, captureScreen, tapControl, openTab }) {
     async function pressKeys(keyNames) {
       for (const name of keyNames.split(' '))
-        await tap(/\d/.test(name) ? name : t(`bigCalc.keys.${name}`));
+        await tapControl(/\d/.test(name) ? name : t(`bigCalc.keys.${name}`));
     }
 
-    await openSample();
+    await openSampleApp();
     await openTab(t('bigCalc.title'));
     await pressKeys('1 9 8 0 multiply 3 subtract 1 0 percent');
-    await capture('big-calc-basic');
-    await tap(t('bigCalc.scientific'));
+    await captureScreen('big-calc-basic');
+    await tapControl(t('bigCalc.scientific'));
     await pressKeys('clear 2 power 1 0 add sin 3 0 parenthesis');
-    await capture('big-calc-scientific');
+    await captureScreen('big-calc-scientific');
     await pressKeys('multiply 9 power 4 0 divide 7 equals inverse');
-    await capture('big-calc-result-inverse');
-    await tap(t('bigCalc.menu'));
-    await capture('big-calc-menu');
-    await tap(t('common.close'));
+    await captureScreen('big-calc-result-inverse');
+    await tapControl(t('bigCalc.menu'));
+    await captureScreen('big-calc-menu');
+    await tapControl(t('common.close'));
     await pressKeys('divide 0 equals');
-    await capture('big-calc-error');
+    await captureScreen('big-calc-error');
 
-    await tap(t('history.title'));
-    await capture('big-calc-history');
-    await tap(t('history.clear'));
-    await capture('big-calc-history-clear-dialog');
-    await tap(t('history.clear'));
-    await capture('big-calc-history-empty');
+    await tapControl(t('history.title'));
+    await captureScreen('big-calc-history');
+    await tapControl(t('history.clear'));
+    await captureScreen('big-calc-history-clear-dialog');
+    await tapControl(t('history.clear'));
+    await captureScreen('big-calc-history-empty');
   },
 };

@@ -1,64 +1,74 @@
 // Scenes of the Calculator and of start-up.
 
 export const CALCULATOR_SCENES = {
-  async calculator({ t, page, openSample, capture, tap, tapLabelled, fill, getControl, scrollTo }) {
-    await openSample();
-    await capture('calculator-forward');
-    await scrollTo(getControl('button', t('calculator.saveAsItem')));
-    await capture('calculator-forward-breakdown');
+  async captureCalculator({
+    t,
+    page,
+    openSampleApp,
+    captureScreen,
+    tapControl,
+    tapLabelledControl,
+    fillField,
+    getControl,
+    scrollToControl,
+  }) {
+    await openSampleApp();
+    await captureScreen('calculator-forward');
+    await scrollToControl(getControl('button', t('calculator.saveAsItem')));
+    await captureScreen('calculator-forward-breakdown');
 
-    await fill(t('fields.price'), '10');
-    await tap(t('calculator.saveAsItem'));
-    await capture('calculator-new-item');
-    await fill(t('fields.name'), 'Tea tin');
-    await tap(t('common.close'));
-    await capture('calculator-discard-dialog');
-    await tap(t('unsaved.discard'));
+    await fillField(t('fields.price'), '10');
+    await tapControl(t('calculator.saveAsItem'));
+    await captureScreen('calculator-new-item');
+    await fillField(t('fields.name'), 'Tea tin');
+    await tapControl(t('common.close'));
+    await captureScreen('calculator-discard-dialog');
+    await tapControl(t('unsaved.discard'));
 
-    await tap(t('calculator.reverse.mode'), 'radio');
-    await fill(t('calculator.reverse.amount'), '810.39');
-    await capture('calculator-reverse');
-    await scrollTo(getControl('button', t('calculator.saveAsItem')));
-    await capture('calculator-reverse-breakdown');
-    await fill(t('calculator.reverse.amount'), '20');
-    await capture('calculator-total-too-low');
-    await fill(t('fields.quantity'), '1.2.3');
-    await fill(t('fields.markupPct'), '120');
-    await capture('calculator-invalid');
+    await tapControl(t('calculator.reverse.mode'), 'radio');
+    await fillField(t('calculator.reverse.amount'), '810.39');
+    await captureScreen('calculator-reverse');
+    await scrollToControl(getControl('button', t('calculator.saveAsItem')));
+    await captureScreen('calculator-reverse-breakdown');
+    await fillField(t('calculator.reverse.amount'), '20');
+    await captureScreen('calculator-total-too-low');
+    await fillField(t('fields.quantity'), '1.2.3');
+    await fillField(t('fields.markupPct'), '120');
+    await captureScreen('calculator-invalid');
 
-    await tapLabelled(t('calculator.from'));
-    await capture('currency-picker');
+    await tapLabelledControl(t('calculator.from'));
+    await captureScreen('currency-picker');
     await page.getByRole('searchbox').fill('zzz');
-    await capture('currency-picker-no-results');
+    await captureScreen('currency-picker-no-results');
   },
 
-  async rates({ t, page, openSample, capture, tap, setFaults }) {
-    await openSample('rate=slow');
+  async captureRates({ t, page, openSampleApp, captureScreen, tapControl, setFaults }) {
+    await openSampleApp('rate=slow');
     await page.clock.setSystemTime(Date.now() + 3 * 24 * 60 * 60 * 1000);
     await page.context().setOffline(true);
-    await tap(t('rate.update'));
-    await capture('calculator-rate-offline-outdated');
+    await tapControl(t('rate.update'));
+    await captureScreen('calculator-rate-offline-outdated');
     await page.context().setOffline(false);
-    await tap(t('rate.update'));
-    await capture('calculator-rate-busy');
+    await tapControl(t('rate.update'));
+    await captureScreen('calculator-rate-busy');
 
     await setFaults({ 'clock.getNow': 'fail' });
     await page.getByRole('tab').nth(2).dispatchEvent('click');
-    await capture('app-crash');
+    await captureScreen('app-crash');
   },
 
-  async startup({ t, page, openEmpty, capture, tap }) {
-    await openEmpty();
-    await capture('app-welcome');
-    await tap(t('versions.start'));
-    await capture('calculator-empty');
-    await openEmpty('version=1.0.1');
-    await capture('app-whats-new');
+  async captureStartup({ t, page, openEmptyApp, captureScreen, tapControl }) {
+    await openEmptyApp();
+    await captureScreen('app-welcome');
+    await tapControl(t('versions.start'));
+    await captureScreen('calculator-empty');
+    await openEmptyApp('version=1.0.1');
+    await captureScreen('app-whats-new');
 
     await page.addInitScript(() => {
       globalThis.previewFaults = { 'databaseDriver.openConnection': 'fail' };
     });
-    await openEmpty();
-    await capture('app-database-error');
+    await openEmptyApp();
+    await captureScreen('app-database-error');
   },
 };

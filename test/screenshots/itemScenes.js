@@ -4,25 +4,25 @@ import { getSamplePhotoPath } from '../support/previewDriver';
 const CORRUPT_PHOTO_PATH = __filename;
 
 export const ITEM_SCENES = {
-  async itemGrid({
+  async captureItemGrid({
     t,
     page,
-    openSample,
-    capture,
-    tap,
-    tapLabelled,
-    fill,
+    openSampleApp,
+    captureScreen,
+    tapControl,
+    tapLabelledControl,
+    fillField,
     openTab,
     getControl,
-    scrollTo,
+    scrollToControl,
   }) {
-    await openSample();
+    await openSampleApp();
     await openTab(t('items.title'));
-    await capture('items-filled');
-    await fill(t('items.priceOf', { name: 'Runner, 24.5 cm', currency: 'JPY' }), '12abc');
-    await tap(t('items.next'));
-    await capture('items-price-invalid');
-    await tap(t('common.done'));
+    await captureScreen('items-filled');
+    await fillField(t('items.priceOf', { name: 'Runner, 24.5 cm', currency: 'JPY' }), '12abc');
+    await tapControl(t('items.next'));
+    await captureScreen('items-price-invalid');
+    await tapControl(t('common.done'));
 
     for (const [label, name] of [
       [t('items.sort'), 'items-sort-sheet'],
@@ -30,79 +30,99 @@ export const ITEM_SCENES = {
       [t('items.tag'), 'items-tag-sheet'],
       [t('export.list'), 'items-export-sheet'],
     ]) {
-      await tapLabelled(label);
-      await capture(name);
-      await tap(t('common.close'));
+      await tapLabelledControl(label);
+      await captureScreen(name);
+      await tapControl(t('common.close'));
     }
     await page.getByRole('searchbox').fill('zzz');
-    await capture('items-no-results');
-    await tap(t('common.clearSearch'));
+    await captureScreen('items-no-results');
+    await tapControl(t('common.clearSearch'));
 
     await page
       .getByRole('button', { name: new RegExp(t('statuses.ordered')) })
       .first()
       .click();
-    await capture('item-detail');
-    await scrollTo(getControl('button', t('items.deleteItem')));
-    await capture('item-detail-bottom');
-    await tap(t('items.deleteItem'));
-    await capture('item-delete-dialog');
-    await tap(t('common.cancel'));
-    await tap(t('photos.replacePhoto'));
-    await capture('item-photo-source-sheet');
+    await captureScreen('item-detail');
+    await scrollToControl(getControl('button', t('items.deleteItem')));
+    await captureScreen('item-detail-bottom');
+    await tapControl(t('items.deleteItem'));
+    await captureScreen('item-delete-dialog');
+    await tapControl(t('common.cancel'));
+    await tapControl(t('photos.replacePhoto'));
+    await captureScreen('item-photo-source-sheet');
   },
 
-  async itemSelection({ t, page, openSample, capture, tap, openTab, getControl }) {
-    await openSample();
+  async captureItemSelection({
+    t,
+    page,
+    openSampleApp,
+    captureScreen,
+    tapControl,
+    openTab,
+    getControl,
+  }) {
+    await openSampleApp();
     await openTab(t('items.title'));
-    await tap(t('selection.select'));
+    await tapControl(t('selection.select'));
     for (const index of [3, 1, 0]) await page.getByRole('checkbox').nth(index).click();
-    await capture('items-select-mode');
-    await tap(t('selection.editTags'));
-    await tap(t('selection.addTag'));
-    await capture('items-add-tag-sheet');
-    await tap(t('common.close'));
-    await tap(t('selection.addToQuote'));
-    await capture('items-quote-picker');
-    await tap(t('common.close'));
-    await tap(t('selection.delete'));
-    await capture('items-delete-dialog');
-    await tap(t('common.cancel'));
-    await tap(t('quotes.new'));
-    await capture('pricing-sheet-no-rate');
-    await tap(t('rate.update'));
+    await captureScreen('items-select-mode');
+    await tapControl(t('selection.editTags'));
+    await tapControl(t('selection.addTag'));
+    await captureScreen('items-add-tag-sheet');
+    await tapControl(t('common.close'));
+    await tapControl(t('selection.addToQuote'));
+    await captureScreen('items-quote-picker');
+    await tapControl(t('common.close'));
+    await tapControl(t('selection.deleteSelection'));
+    await captureScreen('items-delete-dialog');
+    await tapControl(t('common.cancel'));
+    await tapControl(t('quotes.new'));
+    await captureScreen('pricing-sheet-no-rate');
+    await tapControl(t('rate.update'));
     await getControl('button', t('pricing.createQuote')).click({ trial: true });
-    await capture('pricing-sheet');
+    await captureScreen('pricing-sheet');
   },
 
-  async itemImport({ t, openEmpty, capture, tap, openTab, setFaults, chooseFiles, getText }) {
-    await openEmpty();
-    await tap(t('versions.start'));
+  async captureItemImport({
+    t,
+    openEmptyApp,
+    captureScreen,
+    tapControl,
+    openTab,
+    setFaults,
+    chooseFiles,
+    getText,
+  }) {
+    await openEmptyApp();
+    await tapControl(t('versions.start'));
     await setFaults({ 'connection.getAllAsync': 'fail' });
     await openTab(t('items.title'));
-    await capture('items-error');
+    await captureScreen('items-error');
     await setFaults({ 'connection.getFirstAsync': 'hang', 'connection.getAllAsync': 'hang' });
-    await tap(t('common.retry'));
-    await capture('items-loading');
+    await tapControl(t('common.retry'));
+    await captureScreen('items-loading');
     await setFaults({
       'photoPicker.isLibraryDenied': true,
       'photoPicker.requestCameraPermission': false,
     });
-    await capture('items-empty');
-    await tap(t('photos.takePhoto'));
-    await capture('items-camera-denied');
-    await tap(t('common.cancel'));
-    await tap(t('photos.addPhotos'));
-    await capture('items-library-denied');
+    await captureScreen('items-empty');
+    await tapControl(t('photos.takePhoto'));
+    await captureScreen('items-camera-denied');
+    await tapControl(t('common.cancel'));
+    await tapControl(t('photos.addPhotos'));
+    await captureScreen('items-library-denied');
 
     await setFaults({ 'imageProcessor.createResizedCopy': 'hang' });
     const photoPaths = ['tote.jpeg', 'camera.jpeg', 'bear.jpeg'].map(getSamplePhotoPath);
-    await chooseFiles(() => tap(t('photos.choosePhotos')), [...photoPaths, CORRUPT_PHOTO_PATH]);
-    await capture('items-importing');
+    await chooseFiles(
+      () => tapControl(t('photos.choosePhotos')),
+      [...photoPaths, CORRUPT_PHOTO_PATH],
+    );
+    await captureScreen('items-importing');
     await setFaults({});
     await getText(t('import.select')).waitFor();
-    await capture('items-imported');
-    await tap(t('items.tag'));
-    await capture('items-tag-sheet-empty');
+    await captureScreen('items-imported');
+    await tapControl(t('items.tag'));
+    await captureScreen('items-tag-sheet-empty');
   },
 };

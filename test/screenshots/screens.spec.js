@@ -58,12 +58,12 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
 
         await runScene({
           ...driver,
-          openEmpty: (query = '') => driver.openApp(`fontScale=${fontScale}&${query}`),
-          openSample: (query = '') =>
+          openEmptyApp: (query = '') => driver.openApp(`fontScale=${fontScale}&${query}`),
+          openSampleApp: (query = '') =>
             driver.openApp(`fontScale=${fontScale}&sample=${sample}&${query}`),
-          scrollTo: (locator) =>
+          scrollToControl: (locator) =>
             locator.evaluate((element) => element.scrollIntoView({ block: 'center' })),
-          async capture(name) {
+          async captureScreen(name) {
             await page.waitForTimeout(SETTLE_TIME_MS);
             await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
             expect.soft(await page.evaluate(listInaccessibleControls), name).toEqual([]);

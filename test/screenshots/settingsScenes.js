@@ -1,69 +1,77 @@
 // Scenes of Settings, backup and restore.
 
 export const SETTINGS_SCENES = {
-  async settings({ t, openSample, capture, tap, tapLabelled, getControl, scrollTo }) {
-    await openSample();
-    await tap(t('settings.title'));
-    await capture('settings');
+  async captureSettings({
+    t,
+    openSampleApp,
+    captureScreen,
+    tapControl,
+    tapLabelledControl,
+    getControl,
+    scrollToControl,
+  }) {
+    await openSampleApp();
+    await tapControl(t('settings.title'));
+    await captureScreen('settings');
     for (const [label, name] of [
       [t('fields.markupPct'), 'settings-number-sheet'],
       [t('fields.businessHeader'), 'settings-text-sheet'],
       [t('settings.logo'), 'settings-logo-sheet'],
       [t('settings.language'), 'settings-language-sheet'],
     ]) {
-      await tapLabelled(label);
-      await capture(name);
-      await tap(t('common.close'));
+      await tapLabelledControl(label);
+      await captureScreen(name);
+      await tapControl(t('common.close'));
     }
-    await scrollTo(getControl('button', t('privacy.title')));
-    await capture('settings-bottom');
-    await tapLabelled(t('versions.title'));
-    await capture('settings-version-centre');
-    await tap(t('common.back'));
-    await tap(t('privacy.title'));
-    await capture('settings-privacy');
+    await scrollToControl(getControl('button', t('privacy.title')));
+    await captureScreen('settings-bottom');
+    await tapLabelledControl(t('versions.title'));
+    await captureScreen('settings-version-centre');
+    await tapControl(t('common.back'));
+    await tapControl(t('privacy.title'));
+    await captureScreen('settings-privacy');
   },
 
-  async backup({
+  async captureBackup({
     t,
-    openSample,
-    capture,
-    tap,
-    tapLabelled,
+    openSampleApp,
+    captureScreen,
+    tapControl,
+    tapLabelledControl,
     setFaults,
     chooseFiles,
     captureDownload,
     getText,
   }) {
     const restoreFile = (buffer) =>
-      chooseFiles(() => tap(t('restore.title')), {
+      chooseFiles(() => tapControl(t('restore.title')), {
         name: 'backup.json',
         mimeType: 'application/json',
         buffer,
       });
 
-    await openSample();
-    await tap(t('settings.title'));
+    await openSampleApp();
+    await tapControl(t('settings.title'));
     await setFaults({ 'fileStore.readBase64': 'hang' });
-    await tapLabelled(t('backup.title'));
-    await capture('backup-progress');
+    await tapLabelledControl(t('backup.title'));
+    await captureScreen('backup-progress');
     await setFaults({});
     await getText(t('backup.readyTitle')).waitFor();
-    await capture('backup-ready');
-    const { bytes } = await captureDownload(() => tap(t('backup.share')));
+    await captureScreen('backup-ready');
+    const { bytes } = await captureDownload(() => tapControl(t('backup.share')));
 
     await restoreFile(bytes.subarray(0, -10));
     await getText(t('restore.failedTitle')).waitFor();
-    await capture('restore-failed');
-    await tap(t('common.ok'));
+    await captureScreen('restore-failed');
+    await tapControl(t('common.ok'));
     await restoreFile(bytes);
     await getText(t('restore.confirmTitle')).waitFor();
-    await capture('restore-confirm');
+    await captureScreen('restore-confirm');
     await setFaults({ 'connection.runAsync': 'hang' });
-    await tap(t('restore.replace'));
-    await capture('restore-progress');
+    await tapControl(t('restore.replace'));
+    await captureScreen('restore-progress');
     await setFaults({});
     await getText(t('restore.done')).waitFor();
-    await capture('restore-done');
+    await captureScreen('restore-done');
   },
 };

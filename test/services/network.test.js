@@ -5,7 +5,7 @@ import { NativeModules } from 'react-native';
 import { createHttpRateSource } from '@/services/httpRateSource';
 import { createNetworkStatus } from '@/services/networkStatus';
 
-import { addQuoteLine, openTab, renderApp, runAndSettle, tap, tapEach } from '../support/appDriver';
+import { addQuoteLine, openTab, renderApp, tapControl, tapControls } from '../support/appDriver';
 import { createFakeServices, writePickedPhoto } from '../support/fakeServices';
 
 function setNativeState(state) {
@@ -27,13 +27,16 @@ beforeEach(() => {
   };
 });
 
-// This stops the timers of a reachability probe.
-afterEach(() => runAndSettle(createNetworkStatus));
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 test('NetInfo probes a remote host unless it is configured not to', async () => {
+  jest.useFakeTimers();
   NetInfo.configure({ reachabilityShouldRun: () => true });
 
-  await runAndSettle(NetInfo.fetch);
+  await NetInfo.fetch();
+  await jest.advanceTimersByTimeAsync(1);
 
   expect(requestedUrls).toContainEqual(expect.stringContaining('google.com'));
 });
@@ -47,14 +50,14 @@ test('the rate request is the only network call', async () => {
   services.device.pickedPhotoUris = [writePickedPhoto(services)];
   await renderApp({ services });
 
-  await tap('Update rate');
+  await tapControl('Update rate');
   await openTab('Items');
-  await tap('Add photos');
+  await tapControl('Add photos');
   await openTab('Big Calc');
   await openTab('Quotes');
-  await tap('New quote');
+  await tapControl('New quote');
   await addQuoteLine('Tea', '1');
-  await tapEach(['Export PDF', 'Export CSV', 'Back', 'Settings', /^Create backup/, 'Share']);
+  await tapControls(['Export PDF', 'Export CSV', 'Back', 'Settings', /^Create backup/, 'Share']);
 
   expect(requestedUrls).toEqual(['https://rates.example/USD/TWD']);
 });

@@ -56,17 +56,17 @@ export async function restartApp(services) {
   await startApp(services);
 }
 
-export async function tap(name, role = 'button') {
+export async function tapControl(name, role = 'button') {
   const [control] = await screen.findAllByRole(role, { name });
   await runAndSettle(() => fireEvent.press(control));
 }
 
-export async function tapEach(names, role) {
-  for (const name of names) await tap(name, role);
+export async function tapControls(names, role) {
+  for (const name of names) await tapControl(name, role);
 }
 
 export function openTab(name) {
-  return tap(name, 'tab');
+  return tapControl(name, 'tab');
 }
 
 export function getField(label) {
@@ -92,14 +92,14 @@ export async function fillFields(textsByLabel) {
 }
 
 export async function pickCurrency(fieldName, currency) {
-  await tap(fieldName);
-  await tap(new RegExp(`^${currency},`), 'radio');
+  await tapControl(fieldName);
+  await tapControl(new RegExp(`^${currency},`), 'radio');
 }
 
 export async function addQuoteLine(description, unitPrice, quantity = '1') {
-  await tap('Add line');
+  await tapControl('Add line');
   await fillFields({ Description: description, Quantity: quantity, 'Unit price': unitPrice });
-  await tap('Add');
+  await tapControl('Add');
 }
 
 export function pressAndroidBack() {

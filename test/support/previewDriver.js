@@ -34,22 +34,22 @@ export function createPreviewDriver(page, language = 'en') {
 
     async openFreshInstall(query) {
       await driver.openApp(query);
-      await driver.tap(t('versions.start'));
+      await driver.tapControl(t('versions.start'));
     },
 
-    async tap(name, role = 'button') {
+    async tapControl(name, role = 'button') {
       driver.tapCount += 1;
       await getControl(role, name).click();
     },
 
     /** Taps a control whose label continues with its value, as in "Currency, TWD". */
-    tapLabelled: (label, role) =>
-      driver.tap(new RegExp(`^${label.replace(/[.*+?()]/g, '\\$&')}(,|$)`), role),
+    tapLabelledControl: (label, role) =>
+      driver.tapControl(new RegExp(`^${label.replace(/[.*+?()]/g, '\\$&')}(,|$)`), role),
 
-    openTab: (name) => driver.tap(name, 'tab'),
+    openTab: (name) => driver.tapControl(name, 'tab'),
 
-    async fill(name, text) {
-      await driver.tap(name, 'textbox');
+    async fillField(name, text) {
+      await driver.tapControl(name, 'textbox');
       await driver.getField(name).fill(text);
     },
 
@@ -67,6 +67,13 @@ export function createPreviewDriver(page, language = 'en') {
         path: filePath,
         bytes: await fs.readFile(filePath),
       };
+    },
+
+    async restoreBackup(filePath) {
+      await driver.tapControl(t('settings.title'));
+      await driver.chooseFiles(() => driver.tapControl(t('restore.title')), filePath);
+      await driver.tapControl(t('restore.replace'));
+      await driver.getText(t('restore.done')).waitFor({ timeout: START_TIMEOUT_MS });
     },
 
     setFaults: (faults) =>
