@@ -14,6 +14,8 @@ import { useBackgroundHandler } from './useBackgroundHandler';
 import { useLatestCallback } from './useLatestCallback';
 import { useToast } from './useToast';
 
+const savesByDraft = new WeakMap();
+
 function setPriceDraft(store, itemId, draft) {
   store.setState(({ priceDrafts }) => ({ priceDrafts: { ...priceDrafts, [itemId]: draft } }));
 }
@@ -38,27 +40,34 @@ export function usePriceEntry(itemList) {
   const editingItemId = useItemsState((state) => state.editingItemId);
   const { data: items = [], hasMore, loadMore, reloadData, updateData } = itemList;
 
-  /** Resolves to false if the draft is invalid or was not stored; it then stays on its card. */
-  const saveDraft = useLatestCallback(async (itemId) => {
-    const draft = store.getState().priceDrafts[itemId];
-    if (!draft) return true;
-    const schema = createItemPriceSchema(decimalSeparator, draft.currency);
-    const { value: price, errorCode } = parseField(schema, draft.text);
-    if (errorCode) {
-      setPriceDraft(store, itemId, { ...draft, errorCode });
-      return false;
-    }
+  /** Returns { value }, or { errorCode } after showing that error on the card. */
+  function parseDraft(itemId, draft) {
+    const result = parseField(createItemPriceSchema(decimalSeparator, draft.currency), draft.text);
+    if (result.errorCode) setPriceDraft(store, itemId, { ...draft, errorCode: result.errorCode });
+    return result;
+  }
+
+  /** A draft that is invalid or fails to store stays on its card. */
+  async function storeDraft(itemId, draft) {
+    const { value: price, errorCode } = parseDraft(itemId, draft);
+    if (errorCode) return;
+    const isCurrentDraft = () => store.getState().priceDrafts[itemId] === draft;
     try {
       const changes = await saveItemPrice(storage, itemId, price);
       updateData((rows) => rows.map((row) => (row.id === itemId ? { ...row, ...changes } : row)));
+      if (isCurrentDraft()) setPriceDraft(store, itemId, undefined);
     } catch (error) {
-      setPriceDraft(store, itemId, { ...draft, errorCode: 'notSaved' });
+      if (isCurrentDraft()) setPriceDraft(store, itemId, { ...draft, errorCode: 'notSaved' });
       await showError(error);
-      return false;
     }
-    if (store.getState().priceDrafts[itemId] === draft) setPriceDraft(store, itemId, undefined);
-    return true;
-  });
+  }
+
+  /** Blur, Next and Done can all report the same draft, which is written only once. */
+  function saveDraft(itemId) {
+    const draft = store.getState().priceDrafts[itemId];
+    if (draft && !savesByDraft.has(draft)) savesByDraft.set(draft, storeDraft(itemId, draft));
+    return savesByDraft.get(draft);
+  }
 
   const finishEditing = useLatestCallback(async (itemId) => {
     await saveDraft(itemId);
@@ -74,9 +83,14 @@ export function usePriceEntry(itemList) {
     if (editingItemId) await finishEditing(editingItemId);
   });
 
+  // The focus moves without waiting for the write, so that the next digits reach the next card.
   const focusNextUnpriced = useLatestCallback(async () => {
-    if (!(await saveDraft(editingItemId))) return;
-    const unloadedItems = hasMore
+    const draft = store.getState().priceDrafts[editingItemId];
+    if (draft && parseDraft(editingItemId, draft).errorCode) return;
+
+    const laterItems = items.slice(items.findIndex((item) => item.id === editingItemId) + 1);
+    const needsQuery = hasMore && laterItems.every((item) => item.price !== null);
+    const unloadedItems = needsQuery
       ? await listUnloadedUnpricedItems(storage.database, items, store.getState())
       : [];
     const nextItem = findNextUnpricedItem([...items, ...unloadedItems], editingItemId);

@@ -21,13 +21,15 @@ export function useSchemaForm(initialValues, createSchemas) {
   const values = useStore(formApi.store, (state) => state.values);
   const parseValues = (formValues) => parseFields(createSchemas(formValues), formValues);
   const { data, errorCodes, isValid } = parseValues(values);
+  const isChanged = (name) => values[name] !== savedValues[name];
 
   return {
     formApi,
     values,
     data,
     isValid,
-    hasChanges: Object.keys(values).some((name) => values[name] !== savedValues[name]),
+    isChanged,
+    hasChanges: Object.keys(values).some(isChanged),
 
     /** An empty required field shows its error once it was touched or the form was submitted. */
     getErrorCode(name, isTouched) {

@@ -20,12 +20,13 @@ export async function tryCleanup(cleanupPromise) {
 }
 
 /** The caller holds imageMutex. */
-async function deleteUnreferencedImages(context, imagePaths) {
+async function deleteUnreferencedImages(context, imagePaths, onProgress) {
   const unreferencedPaths = await context.database.read((connection) =>
     listUnreferencedImagePaths(connection, imagePaths),
   );
   const awaitCheckpoint = createCheckpoint();
-  for (const imagePath of unreferencedPaths) {
+  for (const [index, imagePath] of unreferencedPaths.entries()) {
+    onProgress?.({ processedCount: index, totalCount: unreferencedPaths.length });
     await context.fileStore.deleteFile(getImageUri(context, imagePath));
     await awaitCheckpoint();
   }
@@ -40,9 +41,13 @@ export async function deleteOrphanedImages(context) {
 /**
  * Copies sourceUris into the image directory, then runs writeRows(connection, addedPaths) in one
  * transaction. writeRows returns the paths that it may have released. Whether it commits or fails,
- * the added and released files that no row refers to are deleted.
+ * the added and released files that no row refers to are deleted; onProgress counts those.
  */
-export function writeRowsWithImages(context, { changedTopics, sourceUris = [] }, writeRows) {
+export function writeRowsWithImages(
+  context,
+  { changedTopics, sourceUris = [], onProgress },
+  writeRows,
+) {
   const { database, fileStore, imageMutex } = context;
   const addedPaths = sourceUris.map((sourceUri) => generateImagePath(context, sourceUri));
   return imageMutex.runExclusive(async () => {
@@ -55,7 +60,9 @@ export function writeRowsWithImages(context, { changedTopics, sourceUris = [] },
         writeRows(connection, addedPaths),
       );
     } finally {
-      await tryCleanup(deleteUnreferencedImages(context, [...addedPaths, ...releasedPaths]));
+      await tryCleanup(
+        deleteUnreferencedImages(context, [...addedPaths, ...releasedPaths], onProgress),
+      );
     }
   });
 }

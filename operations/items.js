@@ -33,8 +33,8 @@ export function saveItem(context, item, newPhoto) {
   );
 }
 
-export function deleteItems(context, itemIds) {
-  return writeRowsWithImages(context, { changedTopics: ['items'] }, (connection) =>
+export function deleteItems(context, itemIds, { onProgress } = {}) {
+  return writeRowsWithImages(context, { changedTopics: ['items'], onProgress }, (connection) =>
     deleteItemRows(connection, itemIds),
   );
 }

@@ -27,7 +27,7 @@ export function CardPriceField({ item, priceEntry, isEditable }) {
   useEffect(() => {
     if (!isEditing) return undefined;
     inputRef.current.focus();
-    // A recycled card unmounts its input without a blur event.
+    // This saves when Next moves on, and when recycling unmounts the input without a blur event.
     return () => {
       priceEntry.finishEditing(item.id);
     };

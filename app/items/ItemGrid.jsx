@@ -38,6 +38,14 @@ function useScrollToEditingCard(listRef, items) {
   }, [index, listRef]);
 }
 
+/** An import's banner and cards appear at the top. */
+function useScrollToImport(listRef) {
+  const isImporting = useItemsState((state) => state.photoImport?.isRunning);
+  useEffect(() => {
+    if (isImporting) listRef.current.scrollToTop();
+  }, [isImporting, listRef]);
+}
+
 export function ItemGrid({ itemList, priceEntry, banner, onStartSelecting }) {
   const navigation = useNavigation();
   const store = useItemsStore();
@@ -46,6 +54,7 @@ export function ItemGrid({ itemList, priceEntry, banner, onStartSelecting }) {
   const fittingColumnCount = Math.floor(width / (MIN_CARD_WIDTH * Math.sqrt(fontScale)));
   const listRef = useRef(null);
   useScrollToEditingCard(listRef, itemList.data);
+  useScrollToImport(listRef);
 
   const pressCard = useLatestCallback(async (itemId) => {
     const { selectedItemIds } = store.getState();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useChoiceDialog } from '@/components/overlays/ChoiceDialog';
 import { useCurrencyPicker } from '@/components/overlays/CurrencyPickerSheet';
 import { useOptionPicker, useStatusPicker } from '@/components/overlays/OptionSheet';
+import { useProgressDialog } from '@/components/overlays/ProgressDialog';
 import { useItemsToLines } from '@/components/pricing/useItemsToLines';
 import { useItemsStore } from '@/context/ItemsStoreContext';
 import { useOverlays } from '@/context/OverlayContext';
@@ -19,6 +20,9 @@ import { AddTagSheet } from './AddTagSheet';
 import { QuotePickerSheet } from './QuotePickerSheet';
 import { useTagPicker } from './TagPickerSheet';
 
+// Deleting the image files of more items than this can take a second.
+const MIN_PROGRESS_ITEM_COUNT = 200;
+
 export function useBatchActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,6 +31,7 @@ export function useBatchActions() {
   const { showOverlay } = useOverlays();
   const { showSuccess } = useToast();
   const { confirmAction } = useChoiceDialog();
+  const runWithProgress = useProgressDialog();
   const pickOption = useOptionPicker();
   const pickStatus = useStatusPicker();
   const pickCurrency = useCurrencyPicker();
@@ -52,6 +57,12 @@ export function useBatchActions() {
     showSuccess(t(messageKey, { count: itemIds.length }));
   }
 
+  function deleteWithProgress(context, itemIds) {
+    if (itemIds.length < MIN_PROGRESS_ITEM_COUNT) return deleteItems(context, itemIds);
+    const initialState = { title: t('selection.deleting'), unit: 'images', isCancellable: false };
+    return runWithProgress(initialState, (job) => deleteItems(context, itemIds, job));
+  }
+
   async function fillQuote(quote, options) {
     const { sortOrder } = store.getState();
     const changes = await addItems(quote, { itemIds: getItemIds(), sortOrder, ...options });
@@ -65,7 +76,11 @@ export function useBatchActions() {
     const draft = await storage.database.read((connection) =>
       prepareDraftQuote(connection, storage),
     );
-    await fillQuote(draft, { isNewQuote: true, ...options });
+    await fillQuote(draft, {
+      isNewQuote: true,
+      confirmLabel: t('pricing.createQuote'),
+      ...options,
+    });
   }
 
   return {
@@ -116,7 +131,7 @@ export function useBatchActions() {
         confirmLabel: t('common.delete'),
         isDestructive: true,
       });
-      await applyAnswer(isConfirmed, deleteItems, 'selection.deleted');
+      await applyAnswer(isConfirmed, deleteWithProgress, 'selection.deleted');
     },
   };
 }

@@ -51,8 +51,12 @@ export function useLineActions({ form, isStored }) {
   }
 
   async function addSelection(selection) {
-    // An amount discount would be relabelled if the pricing sheet changed the currency.
-    const isNewQuote = !isStored && lines.length === 0 && form.values.discountType === 'percent';
+    // A typed tax rate must stand, and an amount discount must keep its currency.
+    const isNewQuote =
+      !isStored &&
+      lines.length === 0 &&
+      !form.isChanged('taxRate') &&
+      form.values.discountType === 'percent';
     const quote = { taxRate: '0', discountValue: '0', ...form.data };
     const changes = await addItemsToQuote(quote, { ...selection, isNewQuote });
     if (!changes) return;

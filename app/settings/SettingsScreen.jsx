@@ -11,7 +11,8 @@ import { useActionRunner } from '@/hooks/useActionRunner';
 import { changeSettings } from '@/operations/settings';
 
 import { BackupSettings } from './BackupSettings';
-import { DefaultSettings, QuoteSettings } from './DefaultSettings';
+import { DefaultSettings } from './DefaultSettings';
+import { QuoteSettings } from './QuoteSettings';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
 
 function ChoiceSettingRow({ name, icon, values }) {

@@ -52,7 +52,8 @@ export function useRestoreFlow(restoreFile) {
         ...job,
         async confirmRestore(preview) {
           const isConfirmed = await askToReplace(preview);
-          if (isConfirmed) job.onProgress({ title: t('restore.restoring'), isCancellable: false });
+          if (isConfirmed)
+            job.onProgress({ title: t('restore.restoring'), totalCount: 0, isCancellable: false });
           return isConfirmed;
         },
       }),

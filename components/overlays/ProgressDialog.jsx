@@ -16,7 +16,7 @@ function ProgressDialog({ store, onCancel }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { title, unit, processedCount, totalCount, isCancellable } = useStore(store);
-  const isCounted = isCancellable && totalCount > 0;
+  const isCounted = totalCount > 0;
   const cancelJob = () => isCancellable && onCancel();
   return (
     <Dialog

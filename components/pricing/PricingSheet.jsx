@@ -95,7 +95,11 @@ export function PricingSheet({ items, quote, isNewQuote, confirmLabel, onClose }
         currency={currency}
         prompt={t(form.isValid ? 'prompts.rate' : 'prompts.fixFields')}
       />
-      <Button label={confirmLabel} disabled={!preview} onPress={confirmPricing} />
+      <Button
+        label={confirmLabel ?? t('pricing.addToQuote')}
+        disabled={!preview}
+        onPress={confirmPricing}
+      />
     </BottomSheet>
   );
 }

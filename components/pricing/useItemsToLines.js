@@ -15,7 +15,10 @@ import { useToast } from '@/hooks/useToast';
 
 import { PricingSheet } from './PricingSheet';
 
-/** The returned function resolves to the quote's new { currency, taxRate, lines }, or undefined. */
+/**
+ * The returned function resolves to the quote's new { currency, taxRate, lines }, or undefined.
+ * Only with isNewQuote may the items or the sheet change the currency and the tax rate.
+ */
 export function useItemsToLines() {
   const { t } = useTranslation();
   const { database, generateId } = useStorage();
@@ -27,7 +30,10 @@ export function useItemsToLines() {
     return { currency: quote.currency, taxRate: quote.taxRate, lines };
   }
 
-  return async function addItems(quote, { itemIds, sortOrder, isNewQuote, usesMarkup }) {
+  return async function addItems(
+    quote,
+    { itemIds, sortOrder, isNewQuote, usesMarkup, confirmLabel },
+  ) {
     assertLineCount(quote.lines.length + itemIds.length);
     const items = await database.read((connection) =>
       listItemCards(connection, { filter: { itemIds }, sortOrder }),
@@ -36,7 +42,6 @@ export function useItemsToLines() {
     const taxedQuote = { ...quote, taxRate };
 
     const needsPricing = usesMarkup || listForeignCurrencies(items, quote.currency).length > 0;
-    const confirmLabel = t(isNewQuote ? 'pricing.createQuote' : 'pricing.addToQuote');
     const changes = needsPricing
       ? await showOverlay(PricingSheet, { items, quote: taxedQuote, isNewQuote, confirmLabel })
       : copyItems(items, taxedQuote);

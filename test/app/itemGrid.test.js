@@ -115,6 +115,16 @@ describe('price entry', () => {
     expect(screen.getByRole('button', { name: 'Next' })).toBeOnTheScreen();
   });
 
+  test('Next keeps the focus on a card whose text is invalid', async () => {
+    await renderItems(UNPRICED_ITEMS);
+    await typeText('Price of A in TWD', '1.2.3');
+
+    await tapControl('Next');
+    await blurField('Price of A in TWD');
+
+    expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+  });
+
   test('Next ends the entry when no unpriced card is left', async () => {
     await renderItems([{ name: 'A' }]);
     await typeText('Price of A in TWD', '1');

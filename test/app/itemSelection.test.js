@@ -103,6 +103,14 @@ describe('batch actions', () => {
     expect((await readData()).items).toMatchObject([{ price: '5', currency: 'JPY' }]);
   });
 
+  test('delete a large selection', async () => {
+    await renderSelection(Array(200).fill({}));
+
+    await tapControls(['Delete', 'Delete']);
+
+    expect(await screen.findByText('200 items deleted')).toBeOnTheScreen();
+  });
+
   test('delete nothing when the confirmation is cancelled', async () => {
     const readData = await renderSelection([{}]);
 

@@ -1,7 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { saveQuote } from '@/operations/quotes';
-
 import {
   addQuoteLine,
   changeAppState,
@@ -18,31 +16,8 @@ import {
   tapControls,
   typeText,
 } from '../support/appDriver';
-import { buildQuote, readStoredData, storeItems } from '../support/builders';
-import { createFakeServices, writePickedPhoto } from '../support/fakeServices';
-
-const TWO_LINES = [
-  { description: 'First', unitPrice: '100' },
-  { description: 'Second', unitPrice: '50' },
-];
-
-async function openQuote(fields, { items = [], services } = {}) {
-  const app = await renderApp({
-    services,
-    async arrangeData(storage) {
-      await storeItems(storage, items);
-      await saveQuote(storage, buildQuote({ client: 'Maple Books', lines: TWO_LINES, ...fields }));
-    },
-  });
-  await openTab('Quotes');
-  await tapControl(/Q2027-0001/);
-  return { ...app, readQuotes: async () => (await readStoredData(app.storage)).quotes };
-}
-
-async function saveAndReadLines(readQuotes) {
-  await tapControl('Save');
-  return (await readQuotes())[0].lines;
-}
+import { createFakeServices } from '../support/fakeServices';
+import { openQuote } from '../support/quoteEditorDriver';
 
 function pickDate(date) {
   return runAndSettle(() => screen.UNSAFE_getByType('DatePicker').props.onChange(date));
@@ -59,89 +34,6 @@ test('a quote of typed lines survives a restart', async () => {
 
   await openTab('Quotes');
   expect(await screen.findByLabelText(/Q2027-0001, NT\$50.00/)).toBeOnTheScreen();
-});
-
-describe('lines', () => {
-  test('editing a quantity updates the total and keeps the exact cost', async () => {
-    const { readQuotes } = await openQuote({
-      lines: [{ unitPrice: '100', unitCost: '33.333333333333' }],
-    });
-    await tapControl(/^Tea,/);
-    await fillFields({ Quantity: '3' });
-
-    await tapControl('Done');
-
-    expect(screen.getByText('NT$300.00')).toBeOnTheScreen();
-    expect(await saveAndReadLines(readQuotes)).toMatchObject([{ unitCost: '33.333333333333' }]);
-  });
-
-  test('Remove deletes the line', async () => {
-    const { readQuotes } = await openQuote();
-
-    await tapControls([/^First,/, 'Remove']);
-
-    expect(await saveAndReadLines(readQuotes)).toMatchObject([{ description: 'Second' }]);
-  });
-
-  test('Move down in the sheet reorders the lines', async () => {
-    const { readQuotes } = await openQuote();
-
-    await tapControls([/^First,/, 'Move down', 'Done']);
-
-    expect(await saveAndReadLines(readQuotes)).toMatchObject([
-      { description: 'Second' },
-      { description: 'First' },
-    ]);
-  });
-
-  test('the screen reader action Move up reorders the lines', async () => {
-    const { readQuotes } = await openQuote();
-    const row = screen.getByRole('button', { name: /^Second,/ });
-
-    await runAndSettle(() =>
-      fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } }),
-    );
-
-    expect(await saveAndReadLines(readQuotes)).toMatchObject([
-      { description: 'Second' },
-      { description: 'First' },
-    ]);
-  });
-
-  test('From items copies name, quantity and price', async () => {
-    const { readQuotes } = await openQuote(
-      { lines: [] },
-      { items: [{ name: 'Cup', price: '7', quantity: 2 }] },
-    );
-
-    await tapControl('From items');
-    await tapControl(/^Cup/, 'checkbox');
-    await tapControl('Add');
-
-    expect(await saveAndReadLines(readQuotes)).toMatchObject([
-      { description: 'Cup', quantity: '2', unitPrice: '7' },
-    ]);
-  });
-
-  test('From photos adds unpriced lines with thumbnails', async () => {
-    const { services, device, readQuotes } = await openQuote({ lines: [] });
-    device.pickedPhotoUris = [writePickedPhoto(services, 'shelf')];
-
-    await tapControl('From photos');
-
-    await screen.findByText('No price');
-    expect(await saveAndReadLines(readQuotes)).toMatchObject([
-      { thumbPath: expect.stringContaining('shelf') },
-    ]);
-  });
-
-  test('a tax rate entered later takes the included tax out of a line', async () => {
-    await openQuote({ lines: [{ unitPrice: '403.77', includedTaxPct: '5' }] });
-
-    await fillFields({ Tax: '5' });
-
-    expect(screen.getByLabelText('Subtotal 384.54')).toBeOnTheScreen();
-  });
 });
 
 describe('fields', () => {

@@ -135,6 +135,16 @@ test('Next reaches an unpriced card beyond the loaded pages', async ({ driver })
   await expect(driver.getField('Price of Last in TWD')).toBeInViewport();
 });
 
+test('a new import scrolls the grid to its banner', async ({ driver, page }) => {
+  await driver.openApp('sample=1');
+  await driver.openTab('Items');
+  await driver.getText('Dot-grid notebook').scrollIntoViewIfNeeded();
+
+  await driver.chooseFiles(() => driver.tapControl('Add photos'), FIXTURE_PATHS[1]);
+
+  await expect(page.getByText('1 photo added')).toBeInViewport();
+});
+
 test('a backup restores photos into a fresh install', async ({ driver, page }) => {
   await driver.openApp('sample=1');
   await driver.tapControl('Settings');
