@@ -23,6 +23,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Screen tests grow a worker's heap past 1 GB, and such a worker is too slow to exit.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       ...sharedOptions,

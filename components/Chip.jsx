@@ -55,6 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: 240,
+    paddingVertical: 2,
     justifyContent: 'center',
   },
   pill: {

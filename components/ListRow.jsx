@@ -8,8 +8,6 @@ import { Icon } from './Icon';
 import { LabelledValue } from './LabelledValue';
 import { Touchable } from './Touchable';
 
-const MIN_LABEL_WIDTH = 110;
-
 export function ListRow({
   icon,
   leading,
@@ -41,7 +39,7 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} />}
       {value ? (
-        <LabelledValue label={labelView} minLabelWidth={MIN_LABEL_WIDTH} style={styles.texts}>
+        <LabelledValue label={labelView} style={styles.texts}>
           <AppText color="textSecondary">{value}</AppText>
         </LabelledValue>
       ) : (

@@ -109,7 +109,7 @@ export function ItemsScreen() {
           banner={importBanner}
           onStartSelecting={startSelecting}
         />
-        {!isSelecting && !isEditing && !isImporting && (
+        {!isSelecting && !isEditing && !isImporting && itemList.data.length > 0 && (
           <FloatingButtons>
             <FloatingButton
               label={t('photos.takePhoto')}

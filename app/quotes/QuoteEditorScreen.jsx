@@ -31,7 +31,12 @@ function ExportBar({ actions }) {
           <AppText variant="caption" color="textSecondary" isCompact style={styles.sentQuestion}>
             {t('quotes.sentQuestion')}
           </AppText>
-          <Chip label={t('quotes.markAsSent')} icon="checkmark" onPress={actions.markAsSent} />
+          <Chip
+            label={t('quotes.markAsSent')}
+            icon="checkmark"
+            isCompact
+            onPress={actions.markAsSent}
+          />
         </Row>
       )}
       <Row>

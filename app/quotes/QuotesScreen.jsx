@@ -124,9 +124,11 @@ export function QuotesScreen() {
           ListHeaderComponent={<QuoteListHeader filter={filter} onChange={setUserFilter} />}
           ListEmptyComponent={<NoResultsState onClear={() => setUserFilter(EMPTY_FILTER)} />}
         />
-        <FloatingButtons>
-          <FloatingButton showsLabel {...newQuoteProps} />
-        </FloatingButtons>
+        {quoteList.data.length > 0 && (
+          <FloatingButtons>
+            <FloatingButton showsLabel {...newQuoteProps} />
+          </FloatingButtons>
+        )}
       </>
     );
   }

@@ -55,6 +55,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.lg,
     paddingVertical: 20,
     borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },

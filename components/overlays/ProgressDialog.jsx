@@ -24,7 +24,7 @@ function ProgressDialog({ store, onCancel }) {
       onCancel={cancelJob}
       actions={
         isCancellable && (
-          <Button label={t('common.cancel')} variant="secondary" onPress={cancelJob} />
+          <Button label={t('common.cancel')} variant="secondary" isCompact onPress={cancelJob} />
         )
       }
     >

@@ -65,6 +65,10 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
             locator.evaluate((element) => element.scrollIntoView({ block: 'center' })),
           async captureScreen(name) {
             await page.waitForTimeout(SETTLE_TIME_MS);
+            // On a busy machine, measured layouts may still be a few frames behind.
+            await page.evaluate(
+              () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+            );
             await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
             expect.soft(await page.evaluate(listInaccessibleControls), name).toEqual([]);
           },
