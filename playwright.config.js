@@ -3,7 +3,7 @@ const { defineConfig } = require('@playwright/test');
 
 const { getChromiumLaunchOptions } = require('./dev/chromium');
 
-// The screen benchmark needs a production bundle, because React's development checks dominate timing.
+// The screen benchmark needs a production bundle, without React's development checks.
 const isBenchmark = Boolean(process.env.SCREEN_BENCHMARK);
 const PORT = isBenchmark ? 8098 : 8099;
 

@@ -15,7 +15,7 @@ function createOverlayController() {
     store.setState(({ overlays }) => ({ overlays: transformOverlays(overlays) }));
   let nextId = 0;
 
-  /** Returns { result, closeOverlay }. The component receives onClose(value), which resolves result. */
+  /** Returns { result, closeOverlay }. The component's onClose(value) resolves result. */
   function openOverlay(Component, props) {
     const isAlreadyOpen = store
       .getState()

@@ -13,7 +13,7 @@ function estimateWidthEm(text) {
   return (text.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
 }
 
-/** Pass onLayout to the view that holds the text. maxFontScale is the text's maxFontSizeMultiplier. */
+/** Pass onLayout to the text's container. maxFontScale is the text's maxFontSizeMultiplier. */
 export function useFittedFontSize(
   text,
   { maxFontSize, minFontSize, maxFontScale = MAX_COMPACT_FONT_SCALE },

@@ -29,7 +29,7 @@ function getInitialValues(quote, settings, decimalSeparator) {
   };
 }
 
-/** preview is { total, profit, addedLines } for the whole quote, or null while an input is missing. */
+/** preview is { total, profit, addedLines } of the quote, or null while an input is missing. */
 export function usePricingForm(items, quote) {
   const { t } = useTranslation();
   const storage = useStorage();

@@ -32,7 +32,7 @@ export async function activateGeneration(services, generation) {
 
 /**
  * Returns the context that operations take: the services plus generation, database,
- * imageDirectoryUri and imageMutex. Code that adds, deletes or copies out image files holds imageMutex.
+ * imageDirectoryUri and imageMutex. Code that adds, deletes or copies out images holds the mutex.
  */
 export async function openStorageGeneration(services, generation) {
   const { databaseDriver, fileStore, locale, storageName } = services;

@@ -1,4 +1,4 @@
-// The batch actions on the selected items. Each asks what it needs, writes once and leaves select mode.
+// The batch actions on the selection. Each asks what it needs, writes once and leaves select mode.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,5 @@
-// Adds a line or, given its position, edits one. It closes with { line, index }; a null line removes.
+// Adds a line or, given its position, edits one.
+// It closes with { line, index }, where a null line removes it.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

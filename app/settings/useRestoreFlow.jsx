@@ -13,7 +13,7 @@ import { tryCleanup } from '@/operations/imageFiles';
 
 import { BackupCounts } from './BackupCounts';
 
-/** restoreFile(backupUri, options) is a function of operations/restoreBackup.js, bound to its target. */
+/** restoreFile(backupUri, options) calls a function of operations/restoreBackup.js. */
 export function useRestoreFlow(restoreFile) {
   const { t } = useTranslation();
   const { documentPicker, fileStore } = useServices();

@@ -12,7 +12,7 @@ export function formatCopiedValue(value, decimalSeparator) {
   return value.replace('.', decimalSeparator);
 }
 
-/** Returns { value, unroundedValue } or { errorCode }. Unlike a price, the number may be negative. */
+/** Returns { value, unroundedValue } or { errorCode }. Unlike a price, it may be negative. */
 export function parsePastedNumber(pastedText, decimalSeparator) {
   const [, sign, unsignedText] = /^([-−]?)([^]*)$/.exec(pastedText.trim());
   const { value, errorCode } = parseDecimalInput(unsignedText, { decimalSeparator });

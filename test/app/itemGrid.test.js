@@ -120,6 +120,7 @@ describe('price entry', () => {
     await typeText('Price of A in TWD', '1.2.3');
 
     await tapControl('Next');
+    // This blur ends the entry only if the focus is still on A.
     await blurField('Price of A in TWD');
 
     expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();

@@ -111,6 +111,28 @@ for (const locale of LANGUAGE_LOCALES) {
       );
     });
 
+    test('default terms, notes and validity days reach a new quote', async ({ driver }) => {
+      const { t } = driver;
+      await driver.openFreshInstall();
+      await driver.tapControl(t('settings.title'));
+      const defaults = { paymentTerms: '貨到付款', quoteNotes: 'Thanks', validityDayCount: '2' };
+      for (const [name, text] of Object.entries(defaults)) {
+        await driver.tapLabelledControl(t(`fields.${name}`));
+        await driver.fillField(t(`fields.${name}`), text);
+        await driver.tapControl(t('common.save'));
+      }
+      await driver.tapControl(t('common.back'));
+
+      await driver.openTab(t('quotes.title'));
+      await driver.tapControl(t('quotes.new'));
+
+      await expect(driver.getField(t('fields.paymentTerms'))).toHaveValue('貨到付款');
+      await expect(driver.getField(t('fields.notes'))).toHaveValue('Thanks');
+      await driver.tapControl(t('common.save'));
+      await driver.tapControl(t('common.back'));
+      await expect(driver.getText(t('quotes.expiresIn', { count: 2 }))).toBeVisible();
+    });
+
     test('the quote list exports a row for each quote', async ({ driver }) => {
       const { t } = driver;
       await driver.openApp('sample=1');
