@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 
 import { saveQuote } from '@/operations/quotes';
 
-import { fillFields, openTab, renderApp, tapControl, tapControls } from '../support/appDriver';
+import {
+  addQuoteLine,
+  fillFields,
+  openTab,
+  renderApp,
+  tapControl,
+  tapControls,
+} from '../support/appDriver';
 import { buildQuote, readStoredData } from '../support/builders';
 import { writePickedPhoto } from '../support/fakeServices';
 
@@ -118,6 +125,21 @@ test('check 9: Export CSV shares UTF-8 with a BOM, CJK text and the totals rows'
     '"Q2027-0001","小日子選物","Total (TWD)","","","141.75"',
     '',
   ]);
+});
+
+test('check 9: the CSV of a quote with typed lines has the same totals', async () => {
+  const { device } = await renderApp();
+  await openTab('Quotes');
+  await tapControl('New quote');
+  await addQuoteLine('抹茶', '100');
+  await addQuoteLine('Cup', '50');
+  await fillFields({ Discount: '10', Tax: '5' });
+
+  await tapControl('Export CSV');
+
+  expect(device.sharedFiles[0].text).toMatch(
+    /"抹茶"[^]*"150\.00"[^]*"15\.00"[^]*"6\.75"[^]*"141\.75"/,
+  );
 });
 
 test('check 10: a restore brings back deleted items, their images and the quotes', async () => {
