@@ -7,7 +7,7 @@ import {
 } from '@/domain/searchText';
 
 import { ITEM_COLUMNS } from './itemQueries';
-import { buildUpsertClause, IN_JSON_LIST, insertRows, updateRows } from './sql';
+import { IN_JSON_LIST, insertRows, updateRows } from './sql';
 
 const STORED_COLUMNS = [...ITEM_COLUMNS, 'searchText', 'nameSortKey'];
 
@@ -25,7 +25,7 @@ export async function saveItems(connection, items) {
       searchText: buildSearchText([item.name, item.note]),
       nameSortKey: buildNameSortKey(item.name),
     })),
-    conflictClause: buildUpsertClause('id', STORED_COLUMNS),
+    keyColumn: 'id',
   });
   await connection.runAsync(`DELETE FROM ItemTag WHERE itemId ${IN_JSON_LIST}`, [
     JSON.stringify(items.map((item) => item.id)),

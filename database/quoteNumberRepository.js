@@ -2,7 +2,7 @@
 import { formatQuoteNumber } from '@/domain/quotes';
 import { buildIdentityKey } from '@/domain/searchText';
 
-import { buildUpsertClause, insertRows, selectValues } from './sql';
+import { insertRows, selectValues } from './sql';
 
 const SEQUENCE_COLUMNS = ['year', 'nextQuoteSeq'];
 
@@ -44,7 +44,7 @@ export function saveQuoteSequences(connection, sequences) {
     table: 'QuoteSequence',
     columns: SEQUENCE_COLUMNS,
     rows: sequences,
-    conflictClause: buildUpsertClause('year', SEQUENCE_COLUMNS),
+    keyColumn: 'year',
   });
 }
 

@@ -3,7 +3,7 @@ import { calculateQuoteTotals } from '@/domain/quoteTotals';
 import { buildIdentityKey, buildSearchText, normalizeSearchText } from '@/domain/searchText';
 
 import { LINE_COLUMNS, QUOTE_COLUMNS, TOTAL_COLUMNS } from './quoteQueries';
-import { buildUpsertClause, IN_JSON_LIST, insertRows, selectValues } from './sql';
+import { IN_JSON_LIST, insertRows, selectValues } from './sql';
 
 const STORED_COLUMNS = [...QUOTE_COLUMNS, ...TOTAL_COLUMNS, 'numberKey', 'clientKey', 'searchText'];
 const STORED_LINE_COLUMNS = [...LINE_COLUMNS, 'quoteId', 'position'];
@@ -25,7 +25,7 @@ export async function saveQuoteRows(connection, quotes) {
     table: 'Quote',
     columns: STORED_COLUMNS,
     rows: quotes.map(buildQuoteRow),
-    conflictClause: buildUpsertClause('id', STORED_COLUMNS),
+    keyColumn: 'id',
   });
   const lineRows = quotes.flatMap((quote) =>
     quote.lines.map((line, position) => ({ ...line, quoteId: quote.id, position })),
@@ -38,7 +38,7 @@ export async function saveQuoteRows(connection, quotes) {
     table: 'QuoteLine',
     columns: STORED_LINE_COLUMNS,
     rows: lineRows,
-    conflictClause: buildUpsertClause('id', STORED_LINE_COLUMNS),
+    keyColumn: 'id',
   });
 }
 

@@ -1,5 +1,5 @@
 // The latest rate of each currency pair.
-import { buildUpsertClause, insertRows } from './sql';
+import { insertRows } from './sql';
 
 const RATE_COLUMNS = ['pair', 'rate', 'fetchedAt', 'source'];
 
@@ -12,6 +12,6 @@ export function saveRates(connection, rates) {
     table: 'RateCache',
     columns: RATE_COLUMNS,
     rows: rates,
-    conflictClause: buildUpsertClause('pair', RATE_COLUMNS),
+    keyColumn: 'pair',
   });
 }

@@ -5,8 +5,21 @@ const INSERT_BATCH_ROW_COUNT = 1000;
 /** Matches a list bound as one JSON array, which avoids SQLite's limit on bound parameters. */
 export const IN_JSON_LIST = 'IN (SELECT value FROM json_each(?))';
 
-/** Binds each batch as one JSON array, because every call costs several native round trips. */
-export async function insertRows(connection, { table, columns, rows, conflictClause = '' }) {
+function buildUpsertClause(keyColumn, columns) {
+  const updatedColumns = columns.filter((column) => column !== keyColumn && column !== 'createdAt');
+  const storedValues = `(${updatedColumns})`;
+  const newValues = `(${updatedColumns.map((column) => `excluded.${column}`)})`;
+  return `ON CONFLICT (${keyColumn}) DO UPDATE SET ${storedValues} = ${newValues}
+    WHERE ${storedValues} IS NOT ${newValues}`;
+}
+
+/**
+ * Binds each batch as one JSON array, because every call costs several native round trips.
+ * With keyColumn, a row with the same key is updated and keeps its createdAt; an unchanged row
+ * is not written.
+ */
+export async function insertRows(connection, { table, columns, rows, keyColumn }) {
+  const conflictClause = keyColumn ? buildUpsertClause(keyColumn, columns) : '';
   const selectedValues = columns.map((_, columnIndex) => `value ->> ${columnIndex}`);
   // "WHERE true" keeps SQLite from parsing ON CONFLICT as a join constraint.
   const sql = `INSERT INTO ${table} (${columns}) SELECT ${selectedValues} FROM json_each(?)
@@ -16,18 +29,6 @@ export async function insertRows(connection, { table, columns, rows, conflictCla
     const batchValues = batch.map((row) => columns.map((column) => row[column]));
     await connection.runAsync(sql, [JSON.stringify(batchValues)]);
   }
-}
-
-/**
- * Returns the conflictClause that updates a row with the same keyColumn and keeps its createdAt.
- * An unchanged row is not written.
- */
-export function buildUpsertClause(keyColumn, columns) {
-  const updatedColumns = columns.filter((column) => column !== keyColumn && column !== 'createdAt');
-  const storedValues = `(${updatedColumns})`;
-  const newValues = `(${updatedColumns.map((column) => `excluded.${column}`)})`;
-  return `ON CONFLICT (${keyColumn}) DO UPDATE SET ${storedValues} = ${newValues}
-    WHERE ${storedValues} IS NOT ${newValues}`;
 }
 
 /** Sets those of columns that changes defines, in the rows whose id is in ids. */
