@@ -4,9 +4,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { getSettings } from '@/database/settingsRepository';
 import { openStorage } from '@/operations/storage';
 
-async function loadSession(services, openedStorage) {
+/** Takes the storage or a promise of it, so that a failure to open also becomes { error }. */
+async function loadSession(storageOrPromise) {
   try {
-    const storage = await openStorage(services, openedStorage);
+    const storage = await storageOrPromise;
     return { storage, settings: await storage.database.read(getSettings) };
   } catch (error) {
     return { error };
@@ -22,20 +23,22 @@ export function useStorageSession(services) {
   const storage = session?.storage;
 
   useEffect(() => {
-    loadSession(services).then((loadedSession) => setSession({ ...loadedSession, key: 0 }));
+    loadSession(openStorage(services)).then((loadedSession) =>
+      setSession({ ...loadedSession, key: 0 }),
+    );
   }, [services]);
 
   useEffect(
     () =>
       storage?.database.subscribe(['settings'], async () => {
-        const loadedSession = await loadSession(services, storage);
+        const loadedSession = await loadSession(storage);
         setSession(({ key }) => ({ ...loadedSession, key }));
       }),
-    [services, storage],
+    [storage],
   );
 
   const restartSession = useCallback(async () => {
-    const loadedSession = await loadSession(services, storage);
+    const loadedSession = await loadSession(openStorage(services, storage));
     setSession(({ key }) => ({ ...loadedSession, key: key + 1 }));
   }, [services, storage]);
 

@@ -22,13 +22,13 @@ export async function suggestQuoteNumber(connection, issueDate) {
 /** Returns a draft with the user's defaults. It is stored, and uses up its number, when saved. */
 export async function prepareDraftQuote(connection, { clock, generateId }) {
   const today = toCalendarDay(clock.getNow());
-  const { number } = await suggestQuoteNumber(connection, today);
-  return createDraftQuote({
-    id: generateId(),
-    number,
-    today,
-    settings: await getSettings(connection),
-  });
+  const settings = await getSettings(connection);
+  const { number } = await findNextQuoteNumber(
+    connection,
+    settings.numberPrefix,
+    getCalendarYear(today),
+  );
+  return createDraftQuote({ id: generateId(), number, today, settings });
 }
 
 async function claimQuoteNumber(connection, quote) {
